@@ -1,0 +1,46 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  '@?firebase/',
+  'p-queue',
+  'p-timeout',
+  'uuid',
+];
+
+const sharedOptions = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`],
+};
+
+module.exports = {
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{src,dev,functions/src}/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/src/adapters/native/'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: [
+        '<rootDir>/src/**/*.test.tsx',
+        '<rootDir>/src/adapters/native/**/*.test.ts',
+      ],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'integration',
+      testMatch: ['<rootDir>/test/integration/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'firebase',
+      testMatch: ['<rootDir>/test/firebase/**/*.test.ts'],
+    },
+  ],
+};
