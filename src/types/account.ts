@@ -1,0 +1,7 @@
+export interface Account {
+  userId: string;
+  email: string;
+  isEmailVerified: boolean;
+}
+
+export interface AccountGateway {}

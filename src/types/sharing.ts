@@ -1,0 +1,21 @@
+import type { Timestamp } from './common';
+import type { Role } from './records';
+
+export type MembershipStatus = 'pending' | 'accepted' | 'revoked';
+
+/** `memberships/{groupId}_{userId}`. A group's owner has no membership. */
+export interface Membership {
+  id: string;
+  groupId: string;
+  groupName: string;
+  groupOwnerId: string;
+  groupOwnerEmail: string;
+  userId: string;
+  inviteEmail: string;
+  role: Exclude<Role, 'owner'>;
+  status: MembershipStatus;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+export interface SharingGateway {}
