@@ -9,4 +9,6 @@
     <exclude domain="file" path="mmkv/credentials.crc" />
     <exclude domain="file" path="mmkv/session" />
     <exclude domain="file" path="mmkv/session.crc" />
+    <exclude domain="file" path="mmkv/permissions" />
+    <exclude domain="file" path="mmkv/permissions.crc" />
 </full-backup-content>

@@ -1,0 +1,55 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import type { FileInfo, FileSystem } from 'src/types/device';
+import { encodeFileUri } from './fileUri';
+import { rethrowWriteError } from './storageErrors';
+
+async function listDirectory(directory: string): Promise<FileInfo[]> {
+  if (!(await fs.exists(directory))) {
+    return [];
+  }
+  const entries = await fs.readDir(directory);
+  return entries.map(entry => ({
+    name: entry.name,
+    // On iOS, entry.path starts with /private/var when `directory` has /var.
+    path: `${directory}/${entry.name}`,
+    byteCount: entry.size,
+    modifiedAt: entry.mtime?.getTime() ?? 0,
+    isDirectory: entry.isDirectory(),
+  }));
+}
+
+async function removePath(path: string): Promise<void> {
+  try {
+    await fs.unlink(path);
+  } catch (error) {
+    // unlink rejects for an absent path, with no distinct code on Android.
+    if (await fs.exists(path)) {
+      throw error;
+    }
+  }
+}
+
+export const fileSystem: FileSystem = {
+  documentDirectory: fs.DocumentDirectoryPath,
+  cacheDirectory: fs.CachesDirectoryPath,
+  getUri: encodeFileUri,
+  exists: path => fs.exists(path),
+  getByteCount: async path => (await fs.stat(path)).size,
+  listDirectory,
+  createDirectory: directory => fs.mkdir(directory).catch(rethrowWriteError),
+  readFile: (path, encoding) => fs.readFile(path, encoding),
+  writeFile: (path, data, encoding) =>
+    fs.writeFile(path, data, encoding).catch(rethrowWriteError),
+  appendFile: (path, text) =>
+    fs.appendFile(path, text, 'utf8').catch(rethrowWriteError),
+  moveFile: (sourcePath, destinationPath) =>
+    fs.moveFile(sourcePath, destinationPath).catch(rethrowWriteError),
+  copyFile: (sourcePath, destinationPath) =>
+    fs.copyFile(sourcePath, destinationPath).catch(rethrowWriteError),
+  removePath,
+  setExcludedFromBackup: (directory, isExcluded) =>
+    fs
+      .mkdir(directory, { NSURLIsExcludedFromBackupKey: isExcluded })
+      .catch(rethrowWriteError),
+  getFreeByteCount: async () => (await fs.getFSInfo()).freeSpace,
+};
