@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SnaggingAudit</string>
+    <string name="app_name">Snagging Audit</string>
 </resources>
