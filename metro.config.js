@@ -1,11 +1,10 @@
+const { existsSync, readFileSync } = require('node:fs');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { ENV_FILE_PATH } = require('./scripts/envFilePath');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel inlines this file's values, which Metro's cache key does not cover.
+  cacheVersion: existsSync(ENV_FILE_PATH)
+    ? readFileSync(ENV_FILE_PATH, 'utf8')
+    : '',
+});

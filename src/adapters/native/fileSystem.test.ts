@@ -1,0 +1,114 @@
+import { StorageFullError } from 'src/domain/errors';
+import {
+  fs,
+  resetFileSystemMock,
+  simulateFullDisk,
+} from 'test/native/fileSystemLibraryMock';
+import { fileSystem } from './fileSystem';
+
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('test/native/fileSystemLibraryMock').fs,
+);
+
+function createNativeError(code: string, message: string) {
+  return Object.assign(new Error(message), { code });
+}
+
+beforeEach(resetFileSystemMock);
+
+describe('listDirectory', () => {
+  it('returns no file for an absent directory', async () => {
+    fs.exists.mockResolvedValue(false);
+
+    expect(await fileSystem.listDirectory('/var/absent')).toEqual([]);
+  });
+
+  it('returns paths under the given directory when iOS adds /private', async () => {
+    fs.readDir.mockResolvedValue([
+      {
+        name: 'a.jpg',
+        path: '/private/var/photos/a.jpg',
+        size: 12,
+        mtime: new Date(5000),
+        isDirectory: () => false,
+      },
+    ]);
+
+    expect(await fileSystem.listDirectory('/var/photos')).toEqual([
+      {
+        name: 'a.jpg',
+        path: '/var/photos/a.jpg',
+        byteCount: 12,
+        modifiedAt: 5000,
+        isDirectory: false,
+      },
+    ]);
+  });
+});
+
+describe('removePath', () => {
+  it('succeeds for an absent path', async () => {
+    fs.unlink.mockRejectedValue(
+      createNativeError('RNFS', 'File does not exist'),
+    );
+    fs.exists.mockResolvedValue(false);
+
+    await expect(fileSystem.removePath('/a')).resolves.toBeUndefined();
+  });
+
+  it('rejects when the path remains', async () => {
+    fs.unlink.mockRejectedValue(new Error('Operation not permitted'));
+
+    await expect(fileSystem.removePath('/a')).rejects.toThrow('not permitted');
+  });
+});
+
+describe('backup exclusion', () => {
+  it.each([true, false])('sets the flag to %s', async isExcluded => {
+    await fileSystem.setExcludedFromBackup('/photos', isExcluded);
+
+    expect(fs.mkdir).toHaveBeenCalledWith('/photos', {
+      NSURLIsExcludedFromBackupKey: isExcluded,
+    });
+  });
+
+  it('is unchanged by createDirectory', async () => {
+    await fileSystem.createDirectory('/photos');
+
+    expect(fs.mkdir).toHaveBeenCalledWith('/photos');
+  });
+});
+
+describe.each([
+  ['writeFile', fs.writeFile, () => fileSystem.writeFile('/a', 'x', 'utf8')],
+  ['appendFile', fs.appendFile, () => fileSystem.appendFile('/a', 'x')],
+  ['copyFile', fs.copyFile, () => fileSystem.copyFile('/a', '/b')],
+  ['moveFile', fs.moveFile, () => fileSystem.moveFile('/a', '/b')],
+  ['createDirectory', fs.mkdir, () => fileSystem.createDirectory('/a')],
+])('%s', (_name, libraryFunction, runWrite) => {
+  it.each([
+    ['NSCocoaErrorDomain:640', 'Nicht genügend Speicherplatz'],
+    ['RNFS', 'write failed: ENOSPC (No space left on device)'],
+  ])('reports a full disk for the error %s "%s"', async (code, message) => {
+    libraryFunction.mockRejectedValue(createNativeError(code, message));
+
+    await expect(runWrite()).rejects.toThrow(StorageFullError);
+  });
+
+  it('reports a full disk when iOS gives ENOENT and no space is free', async () => {
+    libraryFunction.mockRejectedValue(
+      createNativeError('ENOENT', 'no such file'),
+    );
+    simulateFullDisk();
+
+    await expect(runWrite()).rejects.toThrow(StorageFullError);
+  });
+
+  it('rethrows the error when space is free', async () => {
+    const error = createNativeError('ENOENT', 'no such file');
+    libraryFunction.mockRejectedValue(error);
+
+    await expect(runWrite()).rejects.toBe(error);
+  });
+});
