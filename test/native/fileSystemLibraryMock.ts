@@ -1,5 +1,5 @@
-/** Replaces `@dr.pogodin/react-native-fs` in adapter tests. */
-export const fs = {
+// Import this module before the adapter under test.
+jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/var/app/Documents',
   CachesDirectoryPath: '/var/app/Caches',
   TemporaryDirectoryPath: '/var/app/tmp/',
@@ -12,7 +12,9 @@ export const fs = {
   readDir: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
-};
+}));
+
+export const fs = jest.requireMock('@dr.pogodin/react-native-fs');
 
 export function simulateFullDisk() {
   fs.getFSInfo.mockResolvedValue({ freeSpace: 4096 });

@@ -6,11 +6,6 @@ import {
 } from 'test/native/fileSystemLibraryMock';
 import { fileSystem } from './fileSystem';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('test/native/fileSystemLibraryMock').fs,
-);
-
 function createNativeError(code: string, message: string) {
   return Object.assign(new Error(message), { code });
 }

@@ -8,10 +8,6 @@ import {
 } from 'test/native/fileSystemLibraryMock';
 import { createImageFlattener, FLATTEN_TIMEOUT_MS } from './imageFlattener';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('test/native/fileSystemLibraryMock').fs,
-);
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
 const REQUEST = {

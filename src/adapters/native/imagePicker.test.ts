@@ -4,10 +4,6 @@ import { fs, resetFileSystemMock } from 'test/native/fileSystemLibraryMock';
 import { describeEachPlatform, setPlatform } from 'test/native/platform';
 import { imagePicker } from './imagePicker';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('test/native/fileSystemLibraryMock').fs,
-);
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),

@@ -6,10 +6,6 @@ import {
 } from 'test/native/fileSystemLibraryMock';
 import { imageResizer } from './imageResizer';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('test/native/fileSystemLibraryMock').fs,
-);
 jest.mock('@bam.tech/react-native-image-resizer', () => ({
   createResizedImage: jest.fn(),
 }));

@@ -8,10 +8,6 @@ import {
 import { describeEachPlatform, setPlatform } from 'test/native/platform';
 import { createPdfConverter } from './pdfConverter';
 
-jest.mock(
-  '@dr.pogodin/react-native-fs',
-  () => require('test/native/fileSystemLibraryMock').fs,
-);
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 
 function setNumberOfPages(numberOfPages) {
