@@ -1,0 +1,55 @@
+import { deburr } from 'es-toolkit';
+
+const NON_ASCII_PATTERN = /[^\s!-~]+/g;
+
+function simplifyCharacters(text: string): string {
+  return deburr(text.normalize('NFKD').replace(/[\u0300-\u036F]/g, ''))
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-');
+}
+
+/** Folds case, accents, typographic punctuation and spacing for comparison. */
+export function foldText(text: string): string {
+  return text
+    .replace(NON_ASCII_PATTERN, simplifyCharacters)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .toLowerCase()
+    .trim();
+}
+
+/** "1 issue" or "1,500 issues" */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "640 KB" or "1.4 MB", in decimal units. */
+export function formatByteCount(byteCount: number): string {
+  const kilobyteCount = Math.ceil(byteCount / 1000);
+  return kilobyteCount < 1000
+    ? `${kilobyteCount} KB`
+    : `${(byteCount / 1e6).toFixed(1)} MB`;
+}
+
+const collator = new Intl.Collator('en', {
+  numeric: true,
+  sensitivity: 'base',
+});
+
+/** Orders "Plot 2" before "Plot 10". */
+export function compareText(first: string, second: string): number {
+  return collator.compare(first, second);
+}
+
+export function sortByName<T extends { name: string }>(
+  items: readonly T[],
+): T[] {
+  return [...items].sort((first, second) =>
+    compareText(first.name, second.name),
+  );
+}

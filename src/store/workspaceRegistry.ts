@@ -1,0 +1,77 @@
+import { createStore } from 'zustand/vanilla';
+import type { DeviceAdapters } from 'src/types/device';
+import type { JsonStorage } from './jsonStorage';
+import type { Session } from './session';
+import { createStoredValue, type ReadonlyStore } from './storedValue';
+import { LOCAL_WORKSPACE_ID, loadWorkspace, type Workspace } from './workspace';
+
+/**
+ * The workspaces on this device. The signed-in account's workspace is active
+ * when it exists; otherwise the local workspace is.
+ */
+export interface WorkspaceRegistry
+  extends ReadonlyStore<{ active: Workspace }> {
+  getActive(): Workspace;
+  listIds(): readonly string[];
+  /** Loads a workspace once. Creates it when it does not exist. */
+  openWorkspace(id: string): Workspace;
+  /** Removes every stored value of an account's workspace, but no file. */
+  removeWorkspace(id: string): void;
+}
+
+export function createWorkspaceRegistry(
+  adapters: DeviceAdapters,
+  storage: JsonStorage,
+  session: ReadonlyStore<Session>,
+): WorkspaceRegistry {
+  const index = createStoredValue(storage, 'workspaces', {
+    ids: [LOCAL_WORKSPACE_ID],
+  });
+  const loadedWorkspaces = new Map<string, Workspace>();
+  const listIds = (): string[] => index.getState().ids;
+
+  function getWorkspace(id: string): Workspace {
+    const workspace = loadedWorkspaces.get(id) ?? loadWorkspace(adapters, id);
+    loadedWorkspaces.set(id, workspace);
+    return workspace;
+  }
+
+  function findActiveWorkspace(): Workspace {
+    const userId = session.getState().account?.userId;
+    return getWorkspace(
+      listIds().find(id => id === userId) ?? LOCAL_WORKSPACE_ID,
+    );
+  }
+
+  const { setState, ...store } = createStore(() => ({
+    active: findActiveWorkspace(),
+  }));
+
+  function updateActiveWorkspace(): void {
+    const active = findActiveWorkspace();
+    if (active !== store.getState().active) {
+      setState({ active });
+    }
+  }
+  session.subscribe(updateActiveWorkspace);
+  index.subscribe(updateActiveWorkspace);
+
+  return {
+    ...store,
+    getActive: () => store.getState().active,
+    listIds,
+    openWorkspace(id) {
+      const workspace = getWorkspace(id);
+      if (!listIds().includes(id)) {
+        index.update({ ids: [...listIds(), id] });
+      }
+      return workspace;
+    },
+    removeWorkspace(id) {
+      const workspaceStorage = getWorkspace(id).storage;
+      workspaceStorage.listKeys().forEach(workspaceStorage.removeValue);
+      index.update({ ids: listIds().filter(otherId => otherId !== id) });
+      loadedWorkspaces.delete(id);
+    },
+  };
+}
