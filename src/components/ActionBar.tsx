@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStylesHook } from 'src/theme/theme';
+import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
+
+/** The screen's main actions. It stays above the keyboard, and its buttons wrap. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.bar, { paddingBottom: bottom }]}
+    >
+      <View style={styles.actions}>{children}</View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  actions: {
+    width: '100%',
+    maxWidth: SIZES.maxColumnWidth,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: SPACING.md,
+  },
+}));
