@@ -1,0 +1,9 @@
+import type { ReactNode } from 'react';
+
+export function WorkspaceMovePrompt({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return children;
+}
