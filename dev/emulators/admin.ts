@@ -1,0 +1,6 @@
+import './environment';
+
+export {
+  auth as adminAuth,
+  firestore as adminFirestore,
+} from '../../functions/src/admin';

@@ -1,0 +1,9 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+// The project and the database address come from the environment.
+const app = initializeApp();
+
+export const auth = getAuth(app);
+export const firestore = getFirestore(app);
