@@ -4,6 +4,8 @@ const ESM_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@gorhom',
+  '@notifee',
+  'react-error-boundary',
   '@?firebase/',
   'p-queue',
   'p-timeout',
@@ -16,6 +18,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/jestGlobalSetup.js',
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,
@@ -27,6 +31,8 @@ module.exports = {
       ...sharedOptions,
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['<rootDir>/test/support/nativeSetup.js'],
       testMatch: [
         '<rootDir>/src/**/*.test.tsx',
         '<rootDir>/src/adapters/native/**/*.test.ts',

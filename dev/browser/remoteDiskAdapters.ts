@@ -1,0 +1,55 @@
+import { createLoggedStorage } from 'dev/standIns/loggedStorage';
+import type { DiskAdapters } from 'dev/standIns/simulatedFaults';
+import type { DeviceClient } from './deviceClient';
+
+export interface Directories {
+  dataDirectory: string;
+  documentDirectory: string;
+  cacheDirectory: string;
+}
+
+export function createRemoteDiskAdapters(
+  { callProcedure, callProcedureSync }: DeviceClient,
+  { dataDirectory, documentDirectory, cacheDirectory }: Directories,
+): DiskAdapters {
+  function bindProcedure<Result>(
+    name: string,
+  ): (...args: unknown[]) => Promise<Result> {
+    return (...args) => callProcedure(name, ...args);
+  }
+
+  function getUri(path: string): string {
+    const segments = path.slice(dataDirectory.length).split('/');
+    return `/data${segments.map(encodeURIComponent).join('/')}`;
+  }
+
+  return {
+    files: {
+      documentDirectory,
+      cacheDirectory,
+      getUri,
+      exists: bindProcedure('exists'),
+      getByteCount: bindProcedure('getByteCount'),
+      listDirectory: bindProcedure('listDirectory'),
+      createDirectory: bindProcedure('createDirectory'),
+      readFile: bindProcedure('readFile'),
+      writeFile: bindProcedure('writeFile'),
+      appendFile: bindProcedure('appendFile'),
+      moveFile: bindProcedure('moveFile'),
+      copyFile: bindProcedure('copyFile'),
+      removePath: bindProcedure('removePath'),
+      setExcludedFromBackup: bindProcedure('setExcludedFromBackup'),
+      getFreeByteCount: bindProcedure('getFreeByteCount'),
+    },
+    openStorage: storageId =>
+      createLoggedStorage(callProcedureSync('readLog', storageId), operation =>
+        callProcedureSync('appendOperation', storageId, operation),
+      ),
+    imageResizer: { resizeImage: bindProcedure('resizeImage') },
+    imageFlattener: { flattenImage: bindProcedure('flattenImage') },
+    pdfConverter: {
+      imageEmbedding: 'data_uri',
+      convertHtml: bindProcedure('convertHtml'),
+    },
+  };
+}

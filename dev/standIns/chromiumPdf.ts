@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import { pathToFileURL } from 'node:url';
+import { chromium, type Browser } from 'playwright-core';
+import { findChromiumPath } from 'dev/chromium';
+import type { PdfFile } from 'src/types/device';
+import type { PaperSize } from 'src/types/settings';
+
+export type ConvertHtml = (
+  html: string,
+  paperSize: PaperSize,
+  outputDirectory: string,
+) => Promise<PdfFile>;
+
+export interface ChromiumPdf {
+  convertHtml: ConvertHtml;
+  close(): Promise<void>;
+}
+
+/** Launches Chromium on the first conversion. Several devices can share it. */
+export function createChromiumPdf(): ChromiumPdf {
+  let browser: Promise<Browser> | undefined;
+
+  return {
+    async convertHtml(html, paperSize, outputDirectory) {
+      const basePath = `${outputDirectory}/${randomUUID()}`;
+      const htmlPath = `${basePath}.html`;
+      const path = `${basePath}.pdf`;
+      browser ??= chromium.launch({ executablePath: findChromiumPath() });
+      const page = await (await browser).newPage();
+      try {
+        await fs.writeFile(htmlPath, html);
+        await page.goto(pathToFileURL(htmlPath).href, { timeout: 0 });
+        const pdf = await page.pdf({
+          path,
+          format: paperSize,
+          printBackground: true,
+        });
+        const pageCount =
+          pdf.toString('latin1').split(/\/Type \/Page\b/).length - 1;
+        return { path, pageCount };
+      } finally {
+        await page.close();
+        await fs.rm(htmlPath, { force: true });
+      }
+    },
+    async close() {
+      await (await browser)?.close();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import type { DeviceAdapters } from 'src/types/device';
+import type { ConvertHtml } from './chromiumPdf';
+import { createControls, type Controls } from './controls';
+import { createLoggedStorage } from './loggedStorage';
+import { createNodeFileSystem } from './nodeFileSystem';
+import { createSharpFlattener, createSharpResizer } from './sharpImages';
+import { createSimulatedDevice } from './simulatedDevice';
+import { createStorageLogFile } from './storageLogFile';
+
+/** A device whose whole state is under `rootDirectory`. */
+export function createNodeDevice(
+  rootDirectory: string,
+  convertHtml: ConvertHtml,
+  controls: Controls = createControls(),
+): DeviceAdapters {
+  const files = createNodeFileSystem(rootDirectory);
+  const storageLog = createStorageLogFile(files.documentDirectory);
+  const isIos = controls.getState().platform === 'ios';
+  return createSimulatedDevice(
+    {
+      files,
+      openStorage: storageId =>
+        createLoggedStorage(storageLog.readLog(storageId), operation =>
+          storageLog.appendOperation(storageId, operation),
+        ),
+      imageResizer: createSharpResizer(files.cacheDirectory),
+      imageFlattener: createSharpFlattener(files.cacheDirectory),
+      pdfConverter: {
+        imageEmbedding: isIos ? 'data_uri' : 'file_uri',
+        convertHtml: (html, paperSize) =>
+          convertHtml(html, paperSize, files.cacheDirectory),
+      },
+    },
+    controls,
+  );
+}
