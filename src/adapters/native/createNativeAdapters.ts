@@ -16,7 +16,7 @@ import { PdfViewer } from './PdfViewer';
 import { printer } from './printer';
 import { createReminderPermission } from './reminderPermission';
 import { createReminderPresses } from './reminderPresses';
-import { createReminderTriggers } from './reminderTriggers';
+import { reminderTriggers } from './reminderTriggers';
 import { shareSheet } from './shareSheet';
 import { createSystem } from './system';
 
@@ -43,7 +43,7 @@ export function createNativeAdapters(): NativeAdapters {
     lifecycle,
     system: createSystem(),
     reminders: {
-      ...createReminderTriggers(),
+      ...reminderTriggers,
       ...createReminderPermission(openStorage('permissions')),
       ...createReminderPresses(),
     },

@@ -72,44 +72,18 @@ async function createTrigger(reminder: Reminder): Promise<void> {
   );
 }
 
-async function readTriggers(): Promise<Reminder[]> {
+async function listPending(): Promise<Reminder[]> {
   const triggers = await notifee.getTriggerNotifications();
   return triggers.map(({ notification }) =>
     JSON.parse(String(notification.data?.reminder)),
   );
 }
 
-export function createReminderTriggers(): ReminderTriggers {
-  let restoredAlarmType: AlarmType | null = null;
-
-  // A force stop or a revoked permission cancels Android's alarms, while
-  // Notifee still lists their triggers. They are therefore set again once per
-  // process, and after each change of the exact alarm permission.
-  async function restoreAlarms(reminders: Reminder[]): Promise<void> {
-    const alarmType = await getAlarmType();
-    if (alarmType === restoredAlarmType) {
-      return;
-    }
-    for (const reminder of reminders) {
-      if (reminder.fireAt > Date.now()) {
-        await createTrigger(reminder);
-      }
-    }
-    restoredAlarmType = alarmType;
-  }
-
-  return {
-    schedule: (id, date, title, body) =>
-      createTrigger({ id, fireAt: date.getTime(), title, body }),
-    cancel: id => notifee.cancelTriggerNotification(id),
-    listPending: async () => {
-      const reminders = await readTriggers();
-      if (Platform.OS === 'android') {
-        await restoreAlarms(reminders);
-      }
-      return reminders;
-    },
-    canScheduleExactly,
-    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
-  };
-}
+export const reminderTriggers: ReminderTriggers = {
+  schedule: (id, date, title, body) =>
+    createTrigger({ id, fireAt: date.getTime(), title, body }),
+  cancel: id => notifee.cancelTriggerNotification(id),
+  listPending,
+  canScheduleExactly,
+  openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
+};
