@@ -1,0 +1,19 @@
+import type { PlatformName } from 'src/types/device';
+
+export const STORE_DETAILS: Record<
+  PlatformName,
+  { name: string; subscriptionsUrl: string }
+> = {
+  ios: {
+    name: 'App Store',
+    subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
+  },
+  android: {
+    name: 'Google Play',
+    subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
+  },
+};
+
+export function getNothingToRestoreMessage(platform: PlatformName): string {
+  return `Your ${STORE_DETAILS[platform].name} account has no active subscription to this app.`;
+}
