@@ -66,3 +66,12 @@ export async function readGroupAccess(
   const role = membership?.status === 'accepted' ? membership.role : null;
   return { group, role, isUserPremium, isOwnerPremium };
 }
+
+/** Sharing stops when either the member or the owner lapses. */
+export function canReadRecords(access: GroupAccess): boolean {
+  return access.role !== null && access.isUserPremium && access.isOwnerPremium;
+}
+
+export function canWriteRecords(access: GroupAccess): boolean {
+  return canReadRecords(access) && access.role !== 'viewer';
+}

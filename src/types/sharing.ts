@@ -1,6 +1,7 @@
 import type { Timestamp } from './common';
 import type { Role } from './records';
 
+export type MemberRole = Exclude<Role, 'owner'>;
 export type MembershipStatus = 'pending' | 'accepted' | 'revoked';
 
 /** `memberships/{groupId}_{userId}`. A group's owner has no membership. */
@@ -12,10 +13,15 @@ export interface Membership {
   groupOwnerEmail: string;
   userId: string;
   inviteEmail: string;
-  role: Exclude<Role, 'owner'>;
+  role: MemberRole;
   status: MembershipStatus;
   createdAt: Timestamp;
   updatedAt: Timestamp;
+}
+
+export interface InvitationFields {
+  email: string;
+  role: MemberRole;
 }
 
 export interface SharingGateway {}

@@ -1,0 +1,21 @@
+import * as yup from 'yup';
+import type { InvitationFields, MemberRole } from 'src/types/sharing';
+import { emailSchema } from './schemas';
+
+export const MEMBER_ROLES: readonly MemberRole[] = ['viewer', 'editor'];
+
+export const recordIdSchema = yup.string().uuid().required();
+
+export const memberRoleSchema = yup
+  .string<MemberRole>()
+  .oneOf(MEMBER_ROLES)
+  .required();
+
+export const invitationSchema: yup.ObjectSchema<InvitationFields> = yup.object({
+  email: emailSchema.required('Enter their e-mail address.'),
+  role: memberRoleSchema,
+});
+
+export function getMembershipId(groupId: string, userId: string): string {
+  return `${groupId}_${userId}`;
+}
