@@ -1,3 +1,4 @@
+import { NEVER_SUBSCRIBED } from 'src/domain/entitlement';
 import type { Account } from 'src/types/account';
 import type { Entitlement } from 'src/types/billing';
 
@@ -5,17 +6,20 @@ import type { Entitlement } from 'src/types/billing';
 export interface Session {
   account: Account | null;
   entitlement: Entitlement;
+  /** True until the user says whether to move the local groups to `account`. */
+  isMoveUndecided: boolean;
+  /** The account whose session the server ended, until it signs in again. */
+  revokedAccount: Account | null;
 }
 
 export const FREE_ENTITLEMENT: Entitlement = {
-  premium: false,
-  plan: 'none',
-  expiresAt: null,
-  willRenew: false,
+  ...NEVER_SUBSCRIBED,
   checkedAt: 0,
 };
 
 export const SIGNED_OUT_SESSION: Session = {
   account: null,
   entitlement: FREE_ENTITLEMENT,
+  isMoveUndecided: false,
+  revokedAccount: null,
 };

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters } from 'src/types/device';
 import type { JsonStorage } from './jsonStorage';
 import type { Session } from './session';
@@ -15,6 +16,8 @@ export interface WorkspaceRegistry
   listIds(): readonly string[];
   /** Loads a workspace once. Creates it when it does not exist. */
   openWorkspace(id: string): Workspace;
+  /** Creates a workspace that has no backup to import. */
+  createWorkspace(id: string, initializedAt: Timestamp): Workspace;
   /** Removes every stored value of an account's workspace, but no file. */
   removeWorkspace(id: string): void;
 }
@@ -33,6 +36,14 @@ export function createWorkspaceRegistry(
   function getWorkspace(id: string): Workspace {
     const workspace = loadedWorkspaces.get(id) ?? loadWorkspace(adapters, id);
     loadedWorkspaces.set(id, workspace);
+    return workspace;
+  }
+
+  function openWorkspace(id: string): Workspace {
+    const workspace = getWorkspace(id);
+    if (!listIds().includes(id)) {
+      index.update({ ids: [...listIds(), id] });
+    }
     return workspace;
   }
 
@@ -60,12 +71,10 @@ export function createWorkspaceRegistry(
     ...store,
     getActive: () => store.getState().active,
     listIds,
-    openWorkspace(id) {
-      const workspace = getWorkspace(id);
-      if (!listIds().includes(id)) {
-        index.update({ ids: [...listIds(), id] });
-      }
-      return workspace;
+    openWorkspace,
+    createWorkspace(id, initializedAt) {
+      getWorkspace(id).metadata.update({ initializedAt });
+      return openWorkspace(id);
     },
     removeWorkspace(id) {
       const workspaceStorage = getWorkspace(id).storage;

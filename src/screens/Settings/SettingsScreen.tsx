@@ -1,14 +1,46 @@
 import type { ReactElement } from 'react';
 import { Header } from 'src/components/Header';
+import { ListCard } from 'src/components/ListCard';
 import { Screen } from 'src/components/Screen';
+import { ScrollContent } from 'src/components/ScrollContent';
+import { Section } from 'src/components/Section';
+import { VerifyEmailBanner } from 'src/components/VerifyEmailBanner';
+import { useSession } from 'src/hooks/useAppState';
 import type { ScreenProps } from 'src/types/navigation';
+import { AboutSection } from './AboutSection';
+import { AccountCard } from './AccountCard';
+import { AccountSection } from './AccountSection';
+import { AppearanceSection } from './AppearanceSection';
+import { BackupRow } from './BackupRow';
+import { ReminderSection } from './ReminderSection';
+import { ReportSection } from './ReportSection';
+import { SubscriptionSection } from './SubscriptionSection';
+import { SyncRow } from './SyncRow';
 
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
+  const { account } = useSession();
   return (
     <Screen>
       <Header title="Settings" onBack={navigation.goBack} />
+      {/* The key scrolls back to the account card when the account changes. */}
+      <ScrollContent key={account?.userId}>
+        <AccountCard />
+        <VerifyEmailBanner />
+        <Section title="Your data">
+          <ListCard>
+            <SyncRow />
+            <BackupRow />
+          </ListCard>
+        </Section>
+        <ReminderSection />
+        <ReportSection />
+        <AppearanceSection />
+        <SubscriptionSection />
+        {account && <AccountSection />}
+        <AboutSection />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,14 +1,176 @@
-import type { ReactElement } from 'react';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActionBar } from 'src/components/ActionBar';
+import { Banner } from 'src/components/Banner';
+import { Button } from 'src/components/Button';
+import { FormField } from 'src/components/FormField';
 import { Header } from 'src/components/Header';
+import { PasswordField } from 'src/components/PasswordField';
 import { Screen } from 'src/components/Screen';
+import { ScrollContent } from 'src/components/ScrollContent';
+import { Typography } from 'src/components/Typography';
+import {
+  MIN_PASSWORD_LENGTH,
+  newAccountSchema,
+  signInSchema,
+} from 'src/domain/accountSchemas';
+import { getUserMessage } from 'src/domain/errors';
+import { useSession } from 'src/hooks/useAppState';
+import { useServices } from 'src/hooks/useServices';
+import { SPACING } from 'src/theme/tokens';
+import type { Credentials } from 'src/types/account';
 import type { ScreenProps } from 'src/types/navigation';
+import { EMAIL_FIELD_PROPS } from './emailField';
+import { ResetPasswordSheet } from './ResetPasswordSheet';
+
+const MODES = {
+  sign_in: {
+    title: 'Welcome back',
+    introduction:
+      'Sign in to use your subscription and pick up your work on this device.',
+    submitLabel: 'Sign in',
+    resolver: yupResolver(signInSchema),
+    passwordProps: { autoComplete: 'current-password' },
+    otherMode: 'create_account',
+  },
+  create_account: {
+    title: 'Create your account',
+    introduction:
+      'An account holds your subscription, so Premium works on all your devices.',
+    submitLabel: 'Create account',
+    resolver: yupResolver(newAccountSchema),
+    passwordProps: {
+      autoComplete: 'new-password',
+      placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+    },
+    otherMode: 'sign_in',
+  },
+} as const;
 
 export function SignInScreen({
   navigation,
+  route,
 }: ScreenProps<'SignIn'>): ReactElement {
+  const { account } = useServices();
+  const { revokedAccount } = useSession();
+  const isNewAccount = route.params.mode === 'create_account';
+  const mode = MODES[route.params.mode];
+  const [isResetOpen, setIsResetOpen] = useState(false);
+  const [resetEmail, setResetEmail] = useState<string>();
+  const form = useForm<Credentials>({
+    defaultValues: { email: revokedAccount?.email ?? '', password: '' },
+    resolver: mode.resolver,
+  });
+  const { errors, isSubmitting } = form.formState;
+
+  async function authenticate(credentials: Credentials): Promise<void> {
+    Keyboard.dismiss();
+    setResetEmail(undefined);
+    try {
+      await (isNewAccount
+        ? account.createAccount(credentials)
+        : account.signIn(credentials));
+      // The user may have left while the request was in flight.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    } catch (error) {
+      form.setError('root', { message: getUserMessage(error) });
+    }
+  }
+
+  function submitForm(): void {
+    if (!isSubmitting) {
+      form.handleSubmit(authenticate)();
+    }
+  }
+
+  function switchMode(): void {
+    form.clearErrors();
+    navigation.setParams({ mode: mode.otherMode });
+  }
+
+  function handleResetSent(email: string): void {
+    form.clearErrors();
+    form.setValue('email', email);
+    setResetEmail(email);
+  }
+
   return (
     <Screen>
-      <Header title="SignIn" onBack={navigation.goBack} />
+      <Header onBack={navigation.goBack}>
+        <Button
+          variant="text"
+          label={MODES[mode.otherMode].submitLabel}
+          isDisabled={isSubmitting}
+          onPress={switchMode}
+        />
+      </Header>
+      <ScrollContent>
+        <View style={styles.introduction}>
+          <Typography role="heading" variant="display">
+            {mode.title}
+          </Typography>
+          <Typography color="mutedForeground">{mode.introduction}</Typography>
+        </View>
+        {errors.root?.message && (
+          <Banner tone="error" message={errors.root.message} />
+        )}
+        {resetEmail && (
+          <Banner
+            tone="primary"
+            icon="envelope"
+            title="Check your inbox"
+            message={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
+          />
+        )}
+        <FormField
+          {...EMAIL_FIELD_PROPS}
+          control={form.control}
+          name="email"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField
+          {...mode.passwordProps}
+          control={form.control}
+          name="password"
+          label="Password"
+          enterKeyHint="go"
+          onSubmitEditing={submitForm}
+        />
+        {!isNewAccount && (
+          <Button
+            variant="text"
+            label="Forgot password?"
+            onPress={() => setIsResetOpen(true)}
+            style={styles.resetButton}
+          />
+        )}
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={mode.submitLabel}
+          isExpanded
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      </ActionBar>
+      {isResetOpen && (
+        <ResetPasswordSheet
+          initialEmail={form.getValues('email')}
+          onSent={handleResetSent}
+          onClose={() => setIsResetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: SPACING.xs, marginVertical: SPACING.sm },
+  resetButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm },
+});
