@@ -3,18 +3,22 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/var/app/Documents',
   CachesDirectoryPath: '/var/app/Caches',
   TemporaryDirectoryPath: '/var/app/tmp/',
-  appendFile: jest.fn(),
   copyFile: jest.fn(),
   exists: jest.fn(),
   getFSInfo: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
   readDir: jest.fn(),
+  readFile: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { appendFile: jest.fn(), readFile: jest.fn() },
+}));
 
 export const fs = jest.requireMock('@dr.pogodin/react-native-fs');
+export const blobFs = jest.requireMock('react-native-blob-util').fs;
 
 export function simulateFullDisk() {
   fs.getFSInfo.mockResolvedValue({ freeSpace: 4096 });
@@ -22,7 +26,8 @@ export function simulateFullDisk() {
 
 /** Makes every call succeed, on a disk with 10 GB free. */
 export function resetFileSystemMock() {
-  for (const mock of Object.values(fs).filter(jest.isMockFunction)) {
+  const members = [fs, blobFs].flatMap(Object.values);
+  for (const mock of members.filter(jest.isMockFunction)) {
     mock.mockReset().mockResolvedValue(undefined);
   }
   fs.exists.mockResolvedValue(true);

@@ -1,5 +1,6 @@
 import { StorageFullError } from 'src/domain/errors';
 import {
+  blobFs,
   fs,
   resetFileSystemMock,
   simulateFullDisk,
@@ -42,6 +43,21 @@ describe('listDirectory', () => {
   });
 });
 
+describe('readFile', () => {
+  it('decodes text natively', async () => {
+    blobFs.readFile.mockResolvedValue('Café');
+
+    expect(await fileSystem.readFile('/a', 'utf8')).toBe('Café');
+  });
+
+  it('returns the text of a file that iOS cannot decode', async () => {
+    blobFs.readFile.mockResolvedValue(undefined);
+    fs.readFile.mockResolvedValue('Caf\uFFFD');
+
+    expect(await fileSystem.readFile('/a', 'utf8')).toBe('Caf\uFFFD');
+  });
+});
+
 describe('removePath', () => {
   it('succeeds for an absent path', async () => {
     fs.unlink.mockRejectedValue(
@@ -77,7 +93,7 @@ describe('backup exclusion', () => {
 
 describe.each([
   ['writeFile', fs.writeFile, () => fileSystem.writeFile('/a', 'x', 'utf8')],
-  ['appendFile', fs.appendFile, () => fileSystem.appendFile('/a', 'x')],
+  ['appendFile', blobFs.appendFile, () => fileSystem.appendFile('/a', 'x')],
   ['copyFile', fs.copyFile, () => fileSystem.copyFile('/a', '/b')],
   ['moveFile', fs.moveFile, () => fileSystem.moveFile('/a', '/b')],
   ['createDirectory', fs.mkdir, () => fileSystem.createDirectory('/a')],

@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import type { FileInfo, FileSystem } from 'src/types/device';
+import BlobUtil from 'react-native-blob-util';
+import type { FileEncoding, FileInfo, FileSystem } from 'src/types/device';
 import { encodeFileUri } from './fileUri';
 import { rethrowWriteError } from './storageErrors';
 
@@ -16,6 +17,17 @@ async function listDirectory(directory: string): Promise<FileInfo[]> {
     modifiedAt: entry.mtime?.getTime() ?? 0,
     isDirectory: entry.isDirectory(),
   }));
+}
+
+// react-native-fs converts UTF-8 in JavaScript, which is too slow for a backup
+// snapshot, so text is read and appended with react-native-blob-util.
+async function readFile(path: string, encoding: FileEncoding): Promise<string> {
+  if (encoding === 'base64') {
+    return fs.readFile(path, 'base64');
+  }
+  const text: string | null = await BlobUtil.fs.readFile(path, 'utf8');
+  // iOS resolves no text for invalid UTF-8, such as that of a truncated file.
+  return text ?? fs.readFile(path, 'utf8');
 }
 
 async function removePath(path: string): Promise<void> {
@@ -37,11 +49,12 @@ export const fileSystem: FileSystem = {
   getByteCount: async path => (await fs.stat(path)).size,
   listDirectory,
   createDirectory: directory => fs.mkdir(directory).catch(rethrowWriteError),
-  readFile: (path, encoding) => fs.readFile(path, encoding),
+  readFile,
   writeFile: (path, data, encoding) =>
     fs.writeFile(path, data, encoding).catch(rethrowWriteError),
-  appendFile: (path, text) =>
-    fs.appendFile(path, text, 'utf8').catch(rethrowWriteError),
+  appendFile: async (path, text) => {
+    await BlobUtil.fs.appendFile(path, text, 'utf8').catch(rethrowWriteError);
+  },
   moveFile: (sourcePath, destinationPath) =>
     fs.moveFile(sourcePath, destinationPath).catch(rethrowWriteError),
   copyFile: (sourcePath, destinationPath) =>
