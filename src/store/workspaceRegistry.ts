@@ -3,8 +3,20 @@ import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters } from 'src/types/device';
 import type { JsonStorage } from './jsonStorage';
 import type { Session } from './session';
-import { createStoredValue, type ReadonlyStore } from './storedValue';
+import {
+  createStoredValue,
+  type ReadonlyStore,
+  type StoredValue,
+} from './storedValue';
 import { LOCAL_WORKSPACE_ID, loadWorkspace, type Workspace } from './workspace';
+
+/** Operations that take many writes. The next launch finishes any that is set. */
+export interface WorkspaceOperations {
+  /** The workspace into which the local groups are being moved. */
+  moveTargetId: string | null;
+  /** The account that the server has deleted, until its workspace is removed. */
+  deletedUserId: string | null;
+}
 
 /**
  * The workspaces on this device. The signed-in account's workspace is active
@@ -12,6 +24,7 @@ import { LOCAL_WORKSPACE_ID, loadWorkspace, type Workspace } from './workspace';
  */
 export interface WorkspaceRegistry
   extends ReadonlyStore<{ active: Workspace }> {
+  operations: StoredValue<WorkspaceOperations>;
   getActive(): Workspace;
   listIds(): readonly string[];
   /** Loads a workspace once. Creates it when it does not exist. */
@@ -69,6 +82,11 @@ export function createWorkspaceRegistry(
 
   return {
     ...store,
+    operations: createStoredValue<WorkspaceOperations>(
+      storage,
+      'workspaceOperations',
+      { moveTargetId: null, deletedUserId: null },
+    ),
     getActive: () => store.getState().active,
     listIds,
     openWorkspace,
