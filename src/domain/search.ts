@@ -1,5 +1,5 @@
 import type { Issue } from 'src/types/records';
-import { foldText } from './text';
+import { foldCharacters, foldText } from './text';
 
 // Issues are immutable, so an edit misses this cache.
 const searchableTexts = new WeakMap<Issue, string>();
@@ -8,7 +8,7 @@ function getSearchableText(issue: Issue): string {
   let text = searchableTexts.get(issue);
   if (text === undefined) {
     const { number, title, location, description } = issue;
-    text = foldText(
+    text = foldCharacters(
       `#${number} ${title} ${location ?? ''} ${description ?? ''}`,
     );
     searchableTexts.set(issue, text);

@@ -1,21 +1,22 @@
-import { deburr } from 'es-toolkit';
+import { deburr, memoize } from 'es-toolkit';
 
-const NON_ASCII_PATTERN = /[^\s!-~]+/g;
+const NON_ASCII_PATTERN = /[\u0080-\uFFFF]+/g;
 
-function simplifyCharacters(text: string): string {
-  return deburr(text.normalize('NFKD').replace(/[\u0300-\u036F]/g, ''))
+const simplifyCharacters = memoize((text: string): string =>
+  deburr(text.normalize('NFKD').replace(/[\u0300-\u036F]/g, ''))
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
-    .replace(/[–—]/g, '-');
+    .replace(/[–—]/g, '-'),
+);
+
+/** Folds case, accents and typographic punctuation for comparison. */
+export function foldCharacters(text: string): string {
+  return text.replace(NON_ASCII_PATTERN, simplifyCharacters).toLowerCase();
 }
 
-/** Folds case, accents, typographic punctuation and spacing for comparison. */
+/** Like foldCharacters, and also folds spacing. */
 export function foldText(text: string): string {
-  return text
-    .replace(NON_ASCII_PATTERN, simplifyCharacters)
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .toLowerCase()
-    .trim();
+  return foldCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
 /** "1 issue" or "1,500 issues" */
