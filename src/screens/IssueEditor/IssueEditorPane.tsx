@@ -1,11 +1,30 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { IssueEditor } from './IssueEditor';
 
-export function IssueEditorPane(_props: {
+interface IssueEditorPaneProps {
   projectId: string;
   issueId: string;
   listIssueIds: string[];
   onSelectIssue(issueId: string): void;
   onClose(): void;
-}): ReactNode {
-  return null;
+}
+
+/**
+ * The editor beside the issue list. It stays open after a save. When it is
+ * unmounted, unsaved changes remain in the issue's draft.
+ */
+export function IssueEditorPane({
+  projectId,
+  issueId,
+  ...editorProps
+}: IssueEditorPaneProps): ReactElement {
+  return (
+    <IssueEditor
+      key={issueId}
+      target={{ projectId, issueId }}
+      onSaved={() => Keyboard.dismiss()}
+      {...editorProps}
+    />
+  );
 }

@@ -1,0 +1,87 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ChipRow } from 'src/components/ChipRow';
+import { FilterChip } from 'src/components/FilterChip';
+import { TextField, type TextFieldProps } from 'src/components/TextField';
+import {
+  findSuggestions,
+  rankSuggestions,
+  type Suggestion,
+  type SuggestionField,
+} from 'src/domain/suggestions';
+import { useWorkspace } from 'src/hooks/useWorkspace';
+import { listGroupIssues } from 'src/store/queries';
+import { SPACING } from 'src/theme/tokens';
+
+interface SuggestingFieldProps extends TextFieldProps {
+  groupId: string;
+  field: SuggestionField;
+  value: string;
+  /** Shows suggestions from the start. Otherwise they appear on focus. */
+  isInitiallyOpen: boolean;
+  onChangeText(text: string): void;
+  onSelectSuggestion(suggestion: Suggestion): void;
+}
+
+/** A text field above one-tap suggestions from the group's history. */
+export function SuggestingField({
+  groupId,
+  field,
+  isInitiallyOpen,
+  onChangeText,
+  onSelectSuggestion,
+  ...fieldProps
+}: SuggestingFieldProps): ReactElement {
+  const { label, value, readOnly } = fieldProps;
+  const workspace = useWorkspace();
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  // Only typing narrows the suggestions, so a chosen or carried-over value can
+  // be replaced with one tap.
+  const [typedText, setTypedText] = useState('');
+  const canSuggest = isOpen && !readOnly;
+  const rankedSuggestions = useMemo(
+    () =>
+      canSuggest
+        ? rankSuggestions(listGroupIssues(workspace, groupId), field)
+        : [],
+    [canSuggest, workspace, groupId, field],
+  );
+  const suggestions = useMemo(
+    () =>
+      findSuggestions(rankedSuggestions, typedText).filter(
+        ({ text }) => text !== value,
+      ),
+    [rankedSuggestions, typedText, value],
+  );
+
+  return (
+    <View style={styles.container}>
+      <TextField
+        {...fieldProps}
+        returnKeyType="done"
+        onFocus={() => setIsOpen(true)}
+        onChangeText={text => {
+          setTypedText(text);
+          onChangeText(text);
+        }}
+      />
+      {suggestions.length > 0 && (
+        <ChipRow label={`Suggested ${label.toLowerCase()}s`}>
+          {suggestions.map(suggestion => (
+            <FilterChip
+              key={suggestion.searchText}
+              label={suggestion.text}
+              icon={suggestion.useCount > 0 ? 'clock-rotate-left' : undefined}
+              onPress={() => {
+                Keyboard.dismiss();
+                onSelectSuggestion(suggestion);
+              }}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { gap: SPACING.xs } });
