@@ -1,4 +1,5 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { getMembershipId } from 'src/domain/sharing';
 import type { EntitlementDocument } from 'src/types/billing';
 import type { Group, Role } from 'src/types/records';
 import type { Membership } from 'src/types/sharing';
@@ -11,6 +12,10 @@ export interface GroupAccess {
   role: Role | null;
   isUserPremium: boolean;
   isOwnerPremium: boolean;
+}
+
+export function getMembershipPath(groupId: string, userId: string): string {
+  return `memberships/${getMembershipId(groupId, userId)}`;
 }
 
 export async function readDocument<T>(
@@ -60,7 +65,7 @@ export async function readGroupAccess(
     };
   }
   const [membership, isOwnerPremium] = await Promise.all([
-    readDocument<Membership>(transaction, `memberships/${groupId}_${userId}`),
+    readDocument<Membership>(transaction, getMembershipPath(groupId, userId)),
     readIsPremium(transaction, group.ownerId),
   ]);
   const role = membership?.status === 'accepted' ? membership.role : null;

@@ -4,6 +4,9 @@ import { emailSchema } from './schemas';
 
 export const MEMBER_ROLES: readonly MemberRole[] = ['viewer', 'editor'];
 
+/** Counts failed look-ups too, which reveal whether an address has an account. */
+export const MAX_INVITATIONS_PER_HOUR = 30;
+
 export const recordIdSchema = yup.string().uuid().required();
 
 export const memberRoleSchema = yup
