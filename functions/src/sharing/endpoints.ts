@@ -27,7 +27,10 @@ export const inviteMember = defineCallable(
 
 export const acceptInvitation = defineCallable(groupInputSchema, handleAccept);
 
-export const declineInvitation = defineCallable(groupInputSchema, handleDecline);
+export const declineInvitation = defineCallable(
+  groupInputSchema,
+  handleDecline,
+);
 
 export const leaveGroup = defineCallable(groupInputSchema, handleLeave);
 

@@ -36,7 +36,11 @@ export function updateMembership(
   changes: Partial<Membership>,
 ): Membership {
   const path = getMembershipPath(membership.groupId, membership.userId);
-  const updatedMembership = { ...membership, ...changes, updatedAt: Date.now() };
+  const updatedMembership = {
+    ...membership,
+    ...changes,
+    updatedAt: Date.now(),
+  };
   transaction.set(firestore.doc(path), updatedMembership);
   return updatedMembership;
 }

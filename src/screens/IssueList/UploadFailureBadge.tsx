@@ -8,7 +8,11 @@ export function useHasUploadFailure(issueId: string): boolean {
   return useTransferCounts(issueId, counts => counts.failedUpload > 0);
 }
 
-export function UploadFailureBadge({ issueId }: { issueId: string }): ReactNode {
+export function UploadFailureBadge({
+  issueId,
+}: {
+  issueId: string;
+}): ReactNode {
   return (
     useHasUploadFailure(issueId) && (
       <Badge label={UPLOAD_FAILURE_LABEL} icon="cloud-arrow-up" tone="error" />

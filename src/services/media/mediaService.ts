@@ -31,7 +31,7 @@ export interface MediaService {
   /** `ancestorId` is the id of an issue or a project. */
   getTransferCounts(ancestorId: string): TransferCounts;
   /** Counts the originals that only this device has, failed uploads included. */
-  countPendingUploads(): number;
+  countPendingUploads(projectId?: string): number;
   /** Runs a project's failed transfers again, each with all of its retries. */
   retryTransfers(projectId: string): void;
   /**
@@ -77,8 +77,10 @@ export function createMediaService(
     getTransferCounts,
     start: () => subscribeInActiveWorkspace(stores, startTransfers),
     retryTransfers: projectId => queue?.retryTransfers(projectId),
-    countPendingUploads() {
-      const { pendingUpload, failedUpload } = getTransferCounts(ROOT_ID);
+    countPendingUploads(projectId) {
+      const { pendingUpload, failedUpload } = getTransferCounts(
+        projectId ?? ROOT_ID,
+      );
       return pendingUpload + failedUpload;
     },
     async downloadAllOriginals() {
