@@ -1,10 +1,12 @@
 import type { Size } from 'src/types/common';
 import type { Mark, Point } from 'src/types/markup';
+import { getDistance, interpolatePoint } from './geometry';
 
 // These functions are worklets, so that drawing can call them on the UI thread.
 // A worklet is not hoisted: each one is declared before its callers.
 
 const STROKE_WIDTH_RATIO = 0.014;
+const PEN_CORNER_STROKE_WIDTHS = 2;
 const ARROW_HEAD_STROKE_WIDTHS = 5;
 const ARROW_HEAD_ANGLE = Math.PI / 6;
 
@@ -19,15 +21,24 @@ function formatPoint(x: number, y: number): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
-/** Joins the midpoints of the segments with quadratic curves. */
-function buildPenPath(points: Point[]): string {
+/**
+ * Rounds each vertex with a quadratic curve. A curve extends to the middle of
+ * a short segment, and `maxRadius` along a long one, so that a corner stays put.
+ */
+function buildPenPath(points: Point[], maxRadius: number): string {
   'worklet';
   let path = `M${formatPoint(points[0].x, points[0].y)}`;
-  for (let index = 1; index < points.length - 1; index++) {
-    const { x, y } = points[index];
+  for (let index = 0; index < points.length - 1; index++) {
+    const vertex = points[index];
     const next = points[index + 1];
-    const midpoint = formatPoint((x + next.x) / 2, (y + next.y) / 2);
-    path += `Q${formatPoint(x, y)} ${midpoint}`;
+    const fraction = Math.min(maxRadius / getDistance(vertex, next), 0.5);
+    const curveEnd = interpolatePoint(vertex, next, fraction);
+    path += `Q${formatPoint(vertex.x, vertex.y)}`;
+    path += ` ${formatPoint(curveEnd.x, curveEnd.y)}`;
+    if (fraction < 0.5) {
+      const lineEnd = interpolatePoint(vertex, next, 1 - fraction);
+      path += `L${formatPoint(lineEnd.x, lineEnd.y)}`;
+    }
   }
   const last = points[points.length - 1];
   return `${path}L${formatPoint(last.x, last.y)}`;
@@ -82,11 +93,12 @@ export function buildMarkPath(mark: Mark, size: Size): string {
   }));
   const start = points[0];
   const end = points[points.length - 1];
+  const strokeWidth = getStrokeWidth(size);
   switch (mark.tool) {
     case 'pen':
-      return buildPenPath(points);
+      return buildPenPath(points, strokeWidth * PEN_CORNER_STROKE_WIDTHS);
     case 'arrow':
-      return buildArrowPath(start, end, getStrokeWidth(size));
+      return buildArrowPath(start, end, strokeWidth);
     case 'circle':
       return buildEllipsePath(start, end);
     case 'rectangle':

@@ -1,11 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { Size } from 'src/types/common';
 import type { PhotoContent } from 'src/types/records';
-
-export interface ThumbnailFrame extends Size {
-  left: number;
-  top: number;
-}
+import type { Rect } from './geometry';
 
 function getMidrange(values: number[]): number {
   return values.length === 0
@@ -17,7 +13,7 @@ function getMidrange(values: number[]): number {
 export function getThumbnailFrame(
   photo: PhotoContent,
   squareSize: number,
-): ThumbnailFrame {
+): Rect {
   const scale = squareSize / Math.min(photo.width, photo.height);
   const width = photo.width * scale;
   const height = photo.height * scale;

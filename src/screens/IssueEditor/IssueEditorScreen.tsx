@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { Screen } from 'src/components/Screen';
 import { useGoBackWhenMissing } from 'src/hooks/useAppNavigation';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { useDraft } from 'src/hooks/useDraft';
 import { usePremiumGate } from 'src/hooks/usePremiumGate';
 import { useRecords } from 'src/hooks/useWorkspace';
@@ -25,6 +26,7 @@ export function IssueEditorScreen({
   } = route.params;
   const draft = useDraft(issueId);
   const { runWithinLimit } = usePremiumGate();
+  const closeScreen = useCloseScreen();
   useGoBackWhenMissing(
     useRecords(workspace => getProject(workspace, projectId)),
   );
@@ -38,13 +40,6 @@ export function IssueEditorScreen({
         startWithCamera: true,
       }),
     );
-  }
-
-  function closeScreen(): void {
-    // A save can finish after the user has left or a reminder has opened.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
   }
 
   return (

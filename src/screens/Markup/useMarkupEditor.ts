@@ -1,0 +1,85 @@
+import { attempt } from 'es-toolkit';
+import { useReducer, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  createMarkupHistory,
+  getMarks,
+  reduceMarkupHistory,
+  type MarkupAction,
+} from 'src/domain/markup/markupHistory';
+import { NO_ZOOM, type Zoom } from 'src/domain/markup/photoFrame';
+import { useSetting } from 'src/hooks/useAppState';
+import { useServices } from 'src/hooks/useServices';
+import type { Mark, MarkupColor, MarkupTool } from 'src/types/markup';
+import type { Settings } from 'src/types/settings';
+
+export type EditorTool = MarkupTool | 'select';
+
+export interface MarkupEditor {
+  marks: Mark[];
+  selectedIndex: number | null;
+  tool: EditorTool;
+  /** The colour of the selected mark, or else of the next mark. */
+  color: MarkupColor;
+  zoom: SharedValue<Zoom>;
+  canUndo: boolean;
+  canRedo: boolean;
+  dispatch(action: MarkupAction): void;
+  selectMark(markIndex: number | null): void;
+  selectTool(tool: EditorTool): void;
+  selectColor(color: MarkupColor): void;
+}
+
+export function useMarkupEditor(initialMarks: Mark[]): MarkupEditor {
+  const { settings } = useServices().stores;
+  const [history, dispatch] = useReducer(
+    reduceMarkupHistory,
+    initialMarks,
+    createMarkupHistory,
+  );
+  const [tool, setTool] = useState<EditorTool>(useSetting('markupTool'));
+  const [color, setColor] = useState(useSetting('markupColor'));
+  const zoom = useSharedValue(NO_ZOOM);
+  const { selectedIndex, versionIndex, versions } = history;
+  const marks = getMarks(history);
+
+  function storePreference(changes: Partial<Settings>): void {
+    // The tools must keep working on a full disk.
+    attempt(() => settings.update(changes));
+  }
+
+  return {
+    marks,
+    selectedIndex,
+    tool,
+    color: selectedIndex === null ? color : marks[selectedIndex].color,
+    zoom,
+    canUndo: versionIndex > 0,
+    canRedo: versionIndex < versions.length - 1,
+    dispatch,
+    selectMark(markIndex) {
+      setTool('select');
+      dispatch({ type: 'select', markIndex });
+    },
+    selectTool(newTool) {
+      setTool(newTool);
+      if (newTool === 'select') {
+        dispatch({
+          type: 'select',
+          markIndex: selectedIndex ?? marks.length - 1,
+        });
+      } else {
+        dispatch({ type: 'select', markIndex: null });
+        storePreference({ markupTool: newTool });
+      }
+    },
+    selectColor(newColor) {
+      setColor(newColor);
+      storePreference({ markupColor: newColor });
+      if (selectedIndex !== null) {
+        const mark = { ...marks[selectedIndex], color: newColor };
+        dispatch({ type: 'replace', markIndex: selectedIndex, mark });
+      }
+    },
+  };
+}
