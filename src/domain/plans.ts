@@ -38,3 +38,8 @@ export function formatMonthlyEquivalent(yearlyPlan: Plan): string {
     currency: yearlyPlan.currencyCode,
   });
 }
+
+/** "£39.99 a year" */
+export function formatPlanPrice({ id, displayPrice }: Plan): string {
+  return `${displayPrice} a ${id === 'yearly' ? 'year' : 'month'}`;
+}

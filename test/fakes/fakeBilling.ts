@@ -1,39 +1,34 @@
 import type { Controls } from 'dev/standIns/controls';
-import {
-  createFakePurchase,
-  type FakePurchaseState,
-} from 'dev/standIns/fakePurchase';
+import { createFakePurchase } from 'dev/standIns/fakePurchase';
 import { createSimulatedBilling } from 'dev/standIns/simulatedBilling';
-import { computeEntitlement, NEVER_SUBSCRIBED } from 'src/domain/entitlement';
-import type { EntitlementStatus, PlanId } from 'src/types/billing';
+import { computeEntitlement } from 'src/domain/entitlement';
+import { AppError } from 'src/domain/errors';
+import type { FakeAccountGateway } from './fakeAccountGateway';
 
-/** The simulated store, with each account's entitlement kept in memory. */
+/** The simulated store, which records entitlements in `accountGateway`. */
 export function createInMemoryBilling(
-  accountGateway: { getUserId(): string | undefined },
+  accountGateway: FakeAccountGateway,
   controls: Controls,
 ) {
-  const entitlements = new Map<string, EntitlementStatus>();
-  const getUserId = () => accountGateway.getUserId()!;
-
-  function setPurchaseState(
-    userId: string,
-    state: FakePurchaseState,
-    planId?: PlanId,
-  ) {
-    const purchase = createFakePurchase(userId, state, planId);
-    const entitlement = computeEntitlement([purchase]);
-    entitlements.set(userId, entitlement);
-    return entitlement;
+  function requireUserId() {
+    const userId = accountGateway.getUserId();
+    if (!userId) {
+      throw new AppError('unauthenticated', 'no user', 'Sign in to continue.');
+    }
+    return userId;
   }
 
-  const billing = createSimulatedBilling(
+  return createSimulatedBilling(
     {
       readEntitlement: async () =>
-        entitlements.get(getUserId()) ?? NEVER_SUBSCRIBED,
-      writePurchase: async (state, planId) =>
-        setPurchaseState(getUserId(), state, planId),
+        accountGateway.getEntitlement(requireUserId()),
+      async writePurchase(state, planId) {
+        const purchase = createFakePurchase(requireUserId(), state, planId);
+        const entitlement = computeEntitlement([purchase]);
+        accountGateway.setEntitlement(purchase.userId, entitlement);
+        return entitlement;
+      },
     },
     controls,
   );
-  return { ...billing, setPurchaseState };
 }

@@ -114,7 +114,7 @@ export function createStoreBilling(
       throw new AppError(
         'payment_unverified',
         `Verifying productId=${transaction.productId} failed: ${error}`,
-        "Your payment could not be confirmed yet. The app will keep trying, and you won't be charged twice.",
+        'Your payment could not be confirmed yet.',
       );
     }
   }

@@ -17,3 +17,7 @@ export const STORE_DETAILS: Record<
 export function getNothingToRestoreMessage(platform: PlatformName): string {
   return `Your ${STORE_DETAILS[platform].name} account has no active subscription to this app.`;
 }
+
+export function getRenewalTerms(platform: PlatformName): string {
+  return `Charged to your ${STORE_DETAILS[platform].name} account. It renews automatically unless you cancel there at least 24 hours before the period ends.`;
+}

@@ -1,5 +1,4 @@
 import PQueue from 'p-queue';
-import { applyExpiry, OFFLINE_GRACE_MS } from 'src/domain/entitlement';
 import { AppError, hasErrorCode } from 'src/domain/errors';
 import type { AccountService } from 'src/services/account/accountService';
 import { runInBackground } from 'src/services/runInBackground';
@@ -7,18 +6,16 @@ import type { ServiceContext } from 'src/services/serviceContext';
 import { isPremium } from 'src/store/createStores';
 import { combineSubscriptions } from 'src/store/subscriptions';
 import type { ServiceAdapters } from 'src/types/adapters';
-import type {
-  EntitlementStatus,
-  PlanId,
-  PurchaseResult,
-} from 'src/types/billing';
+import type { PlanId, PurchaseResult } from 'src/types/billing';
 import type { Unsubscribe } from 'src/types/common';
 
 export interface SubscriptionService {
   purchase(planId: PlanId): Promise<PurchaseResult['status']>;
   restore(): Promise<'restored' | 'not_found' | 'cancelled'>;
-  /** Checks with the server. While that fails, the cached entitlement holds. */
-  refreshEntitlement(): Promise<void>;
+  /**
+   * Checks the entitlement on launch, sign-in, foreground, reconnection and a
+   * new store transaction. A failed check is repeated every minute.
+   */
   start(): Unsubscribe;
 }
 
@@ -26,38 +23,26 @@ export function createSubscriptionService(
   { adapters, stores }: ServiceContext<ServiceAdapters>,
   account: Pick<AccountService, 'applyEntitlement'>,
 ): SubscriptionService {
-  const { billing, clock, lifecycle, network } = adapters;
-  let purchaseRevision = 0;
+  const { billing, lifecycle, network } = adapters;
+  const checkQueue = new PQueue({ concurrency: 1 });
   let isRetryDue = false;
-  // One at a time, so that an older reply cannot overwrite a newer one.
-  const refreshQueue = new PQueue({ concurrency: 1 });
 
   function getUserId(): string | undefined {
     return stores.session.getState().account?.userId;
   }
 
-  /** Discards the result when `userId` has signed out in the meantime. */
-  function applyResult(
-    userId: string | undefined,
-    status: EntitlementStatus,
-  ): void {
-    if (userId === getUserId()) {
-      account.applyEntitlement(applyExpiry(status, clock.now()));
-    }
-  }
-
   async function checkEntitlement(): Promise<void> {
     const userId = getUserId();
-    if (!userId || !network.isConnected()) {
+    if (!userId || !network.isConnected() || !lifecycle.isForeground()) {
       return;
     }
-    const initialRevision = purchaseRevision;
+    const cachedEntitlement = stores.session.getState().entitlement;
     isRetryDue = false;
     try {
       const status = await billing.getEntitlement();
-      // A purchase or restore that finished meanwhile has the newer status.
-      if (purchaseRevision === initialRevision) {
-        applyResult(userId, status);
+      // An entitlement that arrived during the request may be the newer one.
+      if (stores.session.getState().entitlement === cachedEntitlement) {
+        account.applyEntitlement(status, userId);
       }
     } catch (error) {
       isRetryDue = true;
@@ -67,46 +52,22 @@ export function createSubscriptionService(
     }
   }
 
-  async function refreshEntitlement(): Promise<void> {
-    const isCheckWaiting = refreshQueue.size > 0;
-    await (isCheckWaiting
-      ? refreshQueue.onIdle()
-      : refreshQueue.add(checkEntitlement));
-  }
-
-  function refreshInBackground(): void {
-    if (lifecycle.isForeground()) {
-      runInBackground('refreshEntitlement', refreshEntitlement);
-    }
-  }
-
-  async function expireStaleEntitlement(): Promise<void> {
-    const { entitlement } = stores.session.getState();
-    const status = applyExpiry(entitlement, clock.now() - OFFLINE_GRACE_MS);
-    if (entitlement.premium && !status.premium) {
-      account.applyEntitlement(status);
-    }
-  }
-
-  function handleTimeChange(): void {
-    const { entitlement } = stores.session.getState();
-    const isRenewalDue =
-      entitlement.premium && !applyExpiry(entitlement, clock.now()).premium;
-    runInBackground('expireStaleEntitlement', expireStaleEntitlement);
-    if (isRenewalDue || isRetryDue) {
-      refreshInBackground();
+  function scheduleCheck(): void {
+    const isCheckWaiting = checkQueue.size > 0;
+    if (!isCheckWaiting) {
+      runInBackground('checkEntitlement', () =>
+        checkQueue.add(checkEntitlement),
+      );
     }
   }
 
   return {
-    refreshEntitlement,
     async purchase(planId) {
       const userId = getUserId();
       try {
         const result = await billing.purchase(planId);
         if (result.status === 'purchased') {
-          purchaseRevision += 1;
-          applyResult(userId, result.entitlement);
+          account.applyEntitlement(result.entitlement, userId);
         }
         return result.status;
       } catch (error) {
@@ -118,9 +79,7 @@ export function createSubscriptionService(
     async restore() {
       const userId = getUserId();
       try {
-        const status = await billing.restore();
-        purchaseRevision += 1;
-        applyResult(userId, status);
+        account.applyEntitlement(await billing.restore(), userId);
         return isPremium(stores) ? 'restored' : 'not_found';
       } catch (error) {
         if (hasErrorCode(error, 'cancelled')) {
@@ -130,16 +89,15 @@ export function createSubscriptionService(
       }
     },
     start() {
-      runInBackground('expireStaleEntitlement', expireStaleEntitlement);
-      refreshInBackground();
+      scheduleCheck();
       return combineSubscriptions([
-        billing.subscribeToTransactions(refreshInBackground),
-        lifecycle.subscribe(refreshInBackground),
-        network.subscribe(refreshInBackground),
-        stores.time.subscribe(handleTimeChange),
+        billing.subscribeToTransactions(scheduleCheck),
+        lifecycle.subscribe(scheduleCheck),
+        network.subscribe(scheduleCheck),
+        stores.time.subscribe(() => isRetryDue && scheduleCheck()),
         stores.session.subscribe((session, previousSession) => {
           if (session.account?.userId !== previousSession.account?.userId) {
-            refreshInBackground();
+            scheduleCheck();
           }
         }),
       ]);

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionBar } from 'src/components/ActionBar';
+import { Banner } from 'src/components/Banner';
+import { Button } from 'src/components/Button';
+import { ScrollContent } from 'src/components/ScrollContent';
+import { Typography } from 'src/components/Typography';
+import { formatPlanPrice } from 'src/domain/plans';
+import { useIsWideLayout } from 'src/hooks/useLayout';
+import { useServices } from 'src/hooks/useServices';
+import { SPACING } from 'src/theme/tokens';
+import type { PlanId } from 'src/types/billing';
+import type { PaywallReason } from 'src/types/navigation';
+import { BenefitsCard } from './BenefitsCard';
+import { LegalFooter } from './LegalFooter';
+import { PlanList } from './PlanList';
+import { getRenewalTerms } from './storeDetails';
+import { usePlans } from './usePlans';
+
+interface PaywallOfferProps {
+  reason: PaywallReason;
+  /** Set while a purchase or a restore is running. */
+  progressLabel: string | undefined;
+  onSubscribe(planId: PlanId): void;
+}
+
+export function PaywallOffer({
+  reason,
+  progressLabel,
+  onSubscribe,
+}: PaywallOfferProps): ReactElement {
+  const { platform } = useServices().adapters.system;
+  const isWide = useIsWideLayout();
+  const { plans, errorMessage, loadPlans } = usePlans();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
+  const plan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
+  const isBusy = progressLabel !== undefined;
+  const subscribeLabel = plan
+    ? `Subscribe for ${formatPlanPrice(plan)}`
+    : 'Subscribe';
+
+  if (errorMessage) {
+    return (
+      <>
+        <ScrollContent>
+          <Banner
+            tone="error"
+            title="Prices are unavailable"
+            message={errorMessage}
+          />
+          <BenefitsCard reason={reason} />
+          <Typography variant="secondary" color="mutedForeground" isCentered>
+            You can still edit and report on everything you have recorded.
+          </Typography>
+        </ScrollContent>
+        <ActionBar>
+          <Button
+            label="Try again"
+            icon="rotate-right"
+            isExpanded
+            onPress={loadPlans}
+          />
+        </ActionBar>
+      </>
+    );
+  }
+  return (
+    <>
+      <ScrollContent isFullWidth={isWide}>
+        <View style={isWide ? styles.columns : styles.stack}>
+          <View style={isWide && styles.column}>
+            <BenefitsCard reason={reason} />
+          </View>
+          <View style={[styles.stack, isWide && styles.column]}>
+            <PlanList
+              plans={plans}
+              selectedPlanId={plan?.id}
+              isDisabled={isBusy}
+              onSelect={setSelectedPlanId}
+            />
+            <Typography variant="secondary" color="mutedForeground" isCentered>
+              {getRenewalTerms(platform)}
+            </Typography>
+          </View>
+        </View>
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={progressLabel ?? subscribeLabel}
+          isExpanded
+          isDisabled={!plan}
+          isLoading={isBusy}
+          onPress={() => plan && onSubscribe(plan.id)}
+        />
+        <LegalFooter />
+      </ActionBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACING.md },
+  columns: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 880,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xl,
+  },
+  column: { flex: 1 },
+});
