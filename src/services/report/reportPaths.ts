@@ -11,3 +11,8 @@ export function getSentReportDirectory(
 ): string {
   return `${getSentReportsRootDirectory(workspace)}/${reportId}`;
 }
+
+/** The name is fixed, because the PDF viewer percent-decodes its path. */
+export function getPartPath(directory: string, partNumber: number): string {
+  return `${directory}/part-${partNumber}.pdf`;
+}

@@ -1,0 +1,88 @@
+import { sumBy } from 'es-toolkit';
+import type { Tone } from 'src/theme/colors';
+import { TEXT_STYLES, type TextStyleName } from './textStyles';
+import { wrapText } from './wrapText';
+
+// Each function here writes a size into the HTML and adds the same size to the
+// height, so the two cannot disagree. All sizes are CSS pixels.
+
+/** HTML that is never split across pages. */
+export interface Block {
+  html: string;
+  /** An upper bound of the rendered height. */
+  height: number;
+}
+
+export interface Cell {
+  width: number;
+  block: Block;
+  isRightAligned?: boolean;
+}
+
+export const RULE: Block = { html: '<div class="rule"></div>', height: 1 };
+
+export function createSpacer(height: number): Block {
+  return { html: `<div style="height:${height}px"></div>`, height };
+}
+
+export function createText(
+  text: string,
+  styleName: TextStyleName,
+  width: number,
+  tone?: Tone,
+): Block {
+  const lines = wrapText(text, styleName, width);
+  const className = tone ? `${styleName} ${tone}` : styleName;
+  return {
+    html: `<p class="${className}">${lines.join('')}</p>`,
+    height: lines.length * TEXT_STYLES[styleName].lineHeight,
+  };
+}
+
+/** Body text as one block per line, so that it can continue on another page. */
+export function createBodyLines(text: string, width: number): Block[] {
+  const height = TEXT_STYLES.body.lineHeight;
+  return wrapText(text, 'body', width).map(html => ({ html, height }));
+}
+
+export function padBlock(block: Block, top: number, bottom: number): Block {
+  return {
+    html: `<div style="padding:${top}px 0 ${bottom}px">${block.html}</div>`,
+    height: top + block.height + bottom,
+  };
+}
+
+export function sumHeights(blocks: Block[]): number {
+  return sumBy(blocks, block => block.height);
+}
+
+export function stackBlocks(blocks: Block[]): Block {
+  return {
+    html: blocks.map(block => block.html).join(''),
+    height: sumHeights(blocks),
+  };
+}
+
+export function createRow(
+  cells: Cell[],
+  gap: number,
+  alignment: 'top' | 'middle' | 'bottom' = 'top',
+): Block {
+  const cellsHtml = cells.map(({ width, block, isRightAligned }) => {
+    const textAlign = isRightAligned ? ';text-align:right' : '';
+    return `<div style="width:${width}px${textAlign}">${block.html}</div>`;
+  });
+  const attributes = `class="row ${alignment}" style="gap:${gap}px"`;
+  return {
+    html: `<div ${attributes}>${cellsHtml.join('')}</div>`,
+    height: Math.max(...cells.map(cell => cell.block.height)),
+  };
+}
+
+export function getColumnWidth(
+  rowWidth: number,
+  columnCount: number,
+  gap: number,
+): number {
+  return Math.floor((rowWidth - gap * (columnCount - 1)) / columnCount);
+}
