@@ -1,7 +1,8 @@
+import { sumBy } from 'es-toolkit';
 import type { ReportContent, ReportPart } from 'src/types/report';
 import { FILTER_LABELS } from './labels';
 import { MAX_TEXT_LENGTHS } from './limits';
-import { joinDetails } from './text';
+import { formatByteCount, formatCount, joinDetails } from './text';
 
 function describeSearch(searchText: string): string {
   // The search field has no length limit, and the label must fit on the cover.
@@ -45,4 +46,14 @@ export function describeIssueRange({
   return firstIssueNumber === lastIssueNumber
     ? `Issue ${firstIssueNumber}`
     : `Issues ${firstIssueNumber}–${lastIssueNumber}`;
+}
+
+/** "9 pages · 1.4 MB" or "2 parts · 310 pages · 29.0 MB" */
+export function describeSize(parts: ReportPart[]): string {
+  const pageCount = sumBy(parts, part => part.pageCount);
+  return joinDetails([
+    parts.length > 1 ? formatCount(parts.length, 'part') : null,
+    formatCount(pageCount, 'page'),
+    formatByteCount(sumBy(parts, part => part.byteCount)),
+  ]);
 }

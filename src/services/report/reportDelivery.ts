@@ -5,6 +5,8 @@ import { joinDetails } from 'src/domain/text';
 import { runInBackground } from 'src/services/runInBackground';
 import type { ServiceContext } from 'src/services/serviceContext';
 import { getAssignee } from 'src/store/queries';
+import type { Workspace } from 'src/store/workspace';
+import type { IssueFilter } from 'src/types/filters';
 import type { Report, ReportPart } from 'src/types/report';
 import type { ReportCache } from './reportCache';
 import { getPartPath, getSentReportDirectory } from './reportPaths';
@@ -18,6 +20,15 @@ export interface ReportDelivery {
   /** Removes the preview's files. A sent copy stays. */
   discardPreview(report: Report): void;
   deleteSentReport(reportId: string): Promise<void>;
+}
+
+/** The current address of the assignee that `filter` selects. */
+export function getRecipientEmail(
+  workspace: Workspace,
+  filter: IssueFilter,
+): string | null {
+  const assigneeId = filter.kind === 'assignee' ? filter.assigneeId : null;
+  return getAssignee(workspace, assigneeId)?.email ?? null;
 }
 
 function getSubject(report: Report, parts: ReportPart[]): string {
@@ -44,12 +55,6 @@ export function createReportDelivery(
 
   function getSentPath({ id }: Report, part: ReportPart): string {
     return getPartPath(getSentReportDirectory(getActive(), id), part.number);
-  }
-
-  function getRecipientEmail({ filter }: Report): string | null {
-    return filter.kind === 'assignee'
-      ? getAssignee(getActive(), filter.assigneeId)?.email ?? null
-      : null;
   }
 
   async function copyPdf(path: string, destinationPath: string): Promise<void> {
@@ -119,7 +124,7 @@ export function createReportDelivery(
           paths,
           mimeType: 'application/pdf',
           subject: getSubject(report, parts),
-          recipientEmail: getRecipientEmail(report),
+          recipientEmail: getRecipientEmail(getActive(), report.filter),
         });
         return outcome === 'shared';
       }),

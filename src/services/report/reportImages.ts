@@ -10,6 +10,7 @@ import type {
   ReportImage,
   ReportImages,
 } from './layout/reportPartInput';
+import { getLogoPath } from './reportPaths';
 
 const PHOTO_CONCURRENCY = 4;
 
@@ -27,9 +28,8 @@ export async function prepareReportImages(
   }
 
   async function findLogo(): Promise<ReportImage | null> {
-    const path = `${files.documentDirectory}/${options.logoUri}`;
-    const hasLogo = options.logoUri !== null && (await files.exists(path));
-    return hasLogo ? readImage(path) : null;
+    const path = options.logoUri && getLogoPath(files, options.logoUri);
+    return path && (await files.exists(path)) ? readImage(path) : null;
   }
 
   /** Null for an absent or undecodable photo, which must not block the report. */

@@ -1,4 +1,5 @@
 import type { Workspace } from 'src/store/workspace';
+import type { FileSystem } from 'src/types/device';
 
 /** Holds one subdirectory per sent report id. */
 export function getSentReportsRootDirectory(workspace: Workspace): string {
@@ -15,4 +16,8 @@ export function getSentReportDirectory(
 /** The name is fixed, because the PDF viewer percent-decodes its path. */
 export function getPartPath(directory: string, partNumber: number): string {
   return `${directory}/part-${partNumber}.pdf`;
+}
+
+export function getLogoPath(files: FileSystem, logoUri: string): string {
+  return `${files.documentDirectory}/${logoUri}`;
 }

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { formatCount } from 'src/domain/text';
+import { Banner } from './Banner';
+
+interface MissingPhotosBannerProps {
+  photoCount: number;
+  onRetry(): void;
+}
+
+export function MissingPhotosBanner({
+  photoCount,
+  onRetry,
+}: MissingPhotosBannerProps): ReactElement {
+  const photos = formatCount(photoCount, 'photo');
+  return (
+    <Banner
+      tone="warning"
+      icon="image"
+      message={`A placeholder stands in for ${photos} not on this device.`}
+      action={{ label: 'Refresh', onPress: onRetry }}
+    />
+  );
+}

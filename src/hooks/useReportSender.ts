@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { hasErrorCode } from 'src/domain/errors';
+import type { Report, ReportPart } from 'src/types/report';
+import { showError } from './toasts';
+import { useServices } from './useServices';
+
+export type SendAction = 'share' | 'print';
+
+export interface SendRequest {
+  action: SendAction;
+  report: Report;
+}
+
+export interface ReportSender {
+  /** The request whose system dialog is opening or open. */
+  activeRequest: SendRequest | null;
+  /** The request for a split report, whose parts the user is choosing. */
+  splitRequest: SendRequest | null;
+  /** Sends a report of one part at once; otherwise sets `splitRequest`. */
+  sendReport(request: SendRequest): void;
+  sendParts(request: SendRequest, parts: ReportPart[]): Promise<void>;
+  clearSplitRequest(): void;
+}
+
+/** `onMissingFile` runs when the system has purged a preview from the cache. */
+export function useReportSender(onMissingFile?: () => void): ReportSender {
+  const { reports } = useServices();
+  const [activeRequest, setActiveRequest] = useState<SendRequest | null>(null);
+  const [splitRequest, setSplitRequest] = useState<SendRequest | null>(null);
+
+  async function sendParts(
+    request: SendRequest,
+    parts: ReportPart[],
+  ): Promise<void> {
+    if (activeRequest) {
+      return;
+    }
+    setActiveRequest(request);
+    try {
+      await (request.action === 'share'
+        ? reports.shareReport(request.report, parts)
+        : reports.printReport(request.report, parts[0]));
+    } catch (error) {
+      showError(error);
+      if (hasErrorCode(error, 'report_missing')) {
+        onMissingFile?.();
+      }
+    } finally {
+      setActiveRequest(null);
+    }
+  }
+
+  return {
+    activeRequest,
+    splitRequest,
+    sendParts,
+    sendReport(request) {
+      if (request.report.parts.length > 1) {
+        setSplitRequest(request);
+      } else {
+        sendParts(request, request.report.parts);
+      }
+    },
+    clearSplitRequest: () => setSplitRequest(null),
+  };
+}

@@ -1,0 +1,107 @@
+import { isEqual } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'src/components/Badge';
+import { Button } from 'src/components/Button';
+import { Card } from 'src/components/Card';
+import { Initials } from 'src/components/Initials';
+import { ListRow } from 'src/components/ListRow';
+import { Typography } from 'src/components/Typography';
+import { formatDayAndTime } from 'src/domain/dates';
+import { describeSize } from 'src/domain/reportLabels';
+import { formatCount } from 'src/domain/text';
+import { useAppNavigation } from 'src/hooks/useAppNavigation';
+import { useToday } from 'src/hooks/useAppState';
+import type { ReportSender } from 'src/hooks/useReportSender';
+import { useSentReports } from 'src/hooks/useSentReports';
+import { useRecords } from 'src/hooks/useWorkspace';
+import { getRecipientEmail } from 'src/services/report/reportDelivery';
+import { SIZES, SPACING } from 'src/theme/tokens';
+import type { Report, ReportContent } from 'src/types/report';
+
+interface AssigneeReportCardProps {
+  content: ReportContent;
+  /** Undefined until the PDF is built. */
+  report: Report | undefined;
+  sender: ReportSender;
+}
+
+export function AssigneeReportCard({
+  content: { assigneeName, counts, options },
+  report,
+  sender,
+}: AssigneeReportCardProps): ReactElement {
+  const { projectId, filter, searchText } = options;
+  const name = assigneeName ?? '';
+  const { navigate } = useAppNavigation();
+  const today = useToday();
+  const email = useRecords(workspace => getRecipientEmail(workspace, filter));
+  const lastReport = useSentReports(projectId).find(sentReport =>
+    isEqual(sentReport.filter, filter),
+  );
+  const isShared = report !== undefined && report.id === lastReport?.id;
+
+  return (
+    <Card isPadded={false} style={styles.card}>
+      <ListRow
+        leading={<Initials name={name} />}
+        title={name}
+        subtitle={email ?? 'No e-mail address saved'}
+        accessibilityLabel={`Preview the report for ${name}`}
+        hasChevron
+        onPress={() =>
+          navigate('ReportBuilder', { projectId, filter, searchText })
+        }
+      />
+      <View style={styles.footer}>
+        <View style={styles.details}>
+          <View style={styles.badges}>
+            <Badge label={formatCount(counts.total, 'issue')} tone="info" />
+            {counts.overdue > 0 && (
+              <Badge
+                label={`${counts.overdue} overdue`}
+                icon="clock"
+                tone="error"
+              />
+            )}
+          </View>
+          <Typography variant="secondary" color="mutedForeground">
+            {report ? describeSize(report.parts) : 'PDF not ready yet'}
+          </Typography>
+          {lastReport && (
+            <Typography variant="secondary" color="primary">
+              Last report {formatDayAndTime(lastReport.createdAt, today)}
+            </Typography>
+          )}
+        </View>
+        <Button
+          label={isShared ? 'Shared' : 'Share'}
+          accessibilityLabel={`Share${isShared ? ' again' : ''} with ${name}`}
+          icon={isShared ? 'check' : 'arrow-up-from-bracket'}
+          variant={isShared ? 'secondary' : 'primary'}
+          isDisabled={!report}
+          isLoading={report && sender.activeRequest?.report === report}
+          onPress={() =>
+            report && sender.sendReport({ action: 'share', report })
+          }
+          style={styles.button}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'space-between' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+  },
+  details: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  button: { minHeight: SIZES.touchTarget },
+});
