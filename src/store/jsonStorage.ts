@@ -17,7 +17,8 @@ export interface JsonStorage {
   listQuarantinedValues(): QuarantinedValue[];
 }
 
-function parseJson(text: string): unknown {
+/** Returns undefined when `text` is not JSON. */
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
@@ -57,9 +58,13 @@ export function openJsonStorage(storage: KeyValueStorage): JsonStorage {
         storage.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
         storedVersion = String(FORMAT_VERSION);
       }
+      quarantine.releaseKey(key);
       storage.set(key, JSON.stringify(value));
     },
-    removeValue: key => storage.remove(key),
+    removeValue(key) {
+      quarantine.releaseKey(key);
+      storage.remove(key);
+    },
     listQuarantinedValues: quarantine.listValues,
   };
 }

@@ -1,44 +1,67 @@
-import { v4 as createUuid } from 'uuid';
+import hashText from '@emotion/hash';
 import { StorageFullError } from 'src/domain/errors';
 import type { KeyValueStorage } from 'src/types/device';
 
 const QUARANTINE_PREFIX = 'quarantine:';
 
 export interface QuarantinedValue {
-  /** Contains the key under which the value was stored. */
+  /** Distinguishes the values that one key has held. */
+  id: string;
+  /** The key under which the value was stored. */
   key: string;
   text: string;
 }
 
 /** Keeps the values that fail to parse, so that no later write replaces them. */
 export interface Quarantine {
+  /** On a full disk, the value stays under `key` until releaseKey. */
   addKey(key: string): void;
+  /** Makes `key` safe to write. Throws when its value cannot be moved yet. */
+  releaseKey(key: string): void;
   listValues(): QuarantinedValue[];
 }
 
 export function createQuarantine(storage: KeyValueStorage): Quarantine {
-  // On a full disk a value stays under its own key until the next launch.
   const unmovedKeys = new Set<string>();
 
+  function readUnmovedValue(key: string): QuarantinedValue {
+    const text = storage.getString(key) ?? '';
+    // The hash makes a move that is repeated after a crash write the same id.
+    return { id: `${QUARANTINE_PREFIX}${key}:${hashText(text)}`, key, text };
+  }
+
+  function readMovedValue(id: string): QuarantinedValue {
+    const key = id.slice(QUARANTINE_PREFIX.length, id.lastIndexOf(':'));
+    return { id, key, text: storage.getString(id) ?? '' };
+  }
+
+  function releaseKey(key: string): void {
+    if (unmovedKeys.has(key)) {
+      const { id, text } = readUnmovedValue(key);
+      storage.set(id, text);
+      storage.remove(key);
+      unmovedKeys.delete(key);
+    }
+  }
+
   return {
+    releaseKey,
     addKey(key) {
+      unmovedKeys.add(key);
       try {
-        const text = storage.getString(key) ?? '';
-        storage.set(`${QUARANTINE_PREFIX}${key}:${createUuid()}`, text);
-        storage.remove(key);
+        releaseKey(key);
       } catch (error) {
         if (!(error instanceof StorageFullError)) {
           throw error;
         }
-        unmovedKeys.add(key);
       }
     },
-    listValues: () =>
-      storage
+    listValues: () => [
+      ...storage
         .getAllKeys()
-        .filter(
-          key => key.startsWith(QUARANTINE_PREFIX) || unmovedKeys.has(key),
-        )
-        .map(key => ({ key, text: storage.getString(key) ?? '' })),
+        .filter(key => key.startsWith(QUARANTINE_PREFIX))
+        .map(readMovedValue),
+      ...[...unmovedKeys].map(readUnmovedValue),
+    ],
   };
 }

@@ -9,17 +9,19 @@ export interface StoredMap<T> extends ReadonlyStore<Record<string, T>> {
   removeItem(id: string): void;
 }
 
-function hasId(value: unknown): boolean {
-  return isPlainObject(value) && typeof value.id === 'string';
-}
-
-/** `keys` lists the stored keys of the form `{name}:{id}`. */
+/**
+ * `keys` lists the stored keys of the form `{name}:{id}`. An item that has no
+ * id or that fails `isValid` is quarantined.
+ */
 export function createStoredMap<T extends { id: string }>(
   storage: JsonStorage,
   name: string,
   keys: readonly string[] = [],
+  isValid: (item: T) => boolean = () => true,
 ): StoredMap<T> {
-  const items = keys.flatMap(key => storage.readValue<T>(key, hasId) ?? []);
+  const isItem = (value: unknown): boolean =>
+    isPlainObject(value) && typeof value.id === 'string' && isValid(value as T);
+  const items = keys.flatMap(key => storage.readValue<T>(key, isItem) ?? []);
   const { setState, ...store } = createStore<Record<string, T>>(() =>
     keyBy(items, item => item.id),
   );

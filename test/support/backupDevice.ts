@@ -1,0 +1,181 @@
+import { randomUUID } from 'node:crypto';
+import {
+  mkdirSync,
+  readFileSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
+import { dirname } from 'node:path';
+import { keyBy, mapValues } from 'es-toolkit';
+import sharp from 'sharp';
+import {
+  addAssignee,
+  addIssue,
+  addProject,
+  CENTER_CIRCLE,
+} from 'dev/sampleData/builders';
+import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
+import { createBackupService } from 'src/services/backup/backupService';
+import { getOriginalPath } from 'src/services/photos/photoPaths';
+import {
+  createServiceContext,
+  type ServiceContext,
+} from 'src/services/serviceContext';
+import type { Workspace } from 'src/store/workspace';
+import type { PhotoContent, RecordEntry, BaseRecord } from 'src/types/records';
+import {
+  copyBackupSet,
+  getDocumentPath,
+  getSetPlatform,
+  type BackupSetName,
+} from './platformBackup';
+import {
+  createTestDevice,
+  type TestDevice,
+  type TestDeviceOptions,
+} from './testDevice';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+export const USER_ID = 'user1';
+
+/** Loads the stores and the backup service. A second call is a relaunch. */
+export function launchDevice({
+  rootDirectory,
+  controls,
+  adapters,
+}: TestDevice) {
+  const context = createServiceContext(adapters);
+  const backup = createBackupService(context);
+  return { rootDirectory, controls, ...context, backup };
+}
+
+export type BackupDevice = ReturnType<typeof launchDevice>;
+
+/** Caches an account and opens its workspace, with no server. */
+export function signInAsPremium(context: ServiceContext, userId = USER_ID) {
+  const account = { userId, email: 'site@example.com', isEmailVerified: true };
+  context.stores.session.update({ account });
+  context.stores.workspaces.openWorkspace(userId);
+  setCachedPremium(context, true);
+}
+
+export function writeTestFile(path: string, content: string | Buffer = 'data') {
+  mkdirSync(dirname(path), { recursive: true });
+  writeFileSync(path, content);
+  return path;
+}
+
+function createPlainImage(width: number, height: number) {
+  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
+}
+
+/** Adds a marked photo whose original is `jpeg`, without resizing it. */
+export function addStoredPhoto(
+  { actions, stores }: ServiceContext,
+  issueId: string,
+  jpeg: Buffer,
+  overrides: Partial<PhotoContent> = {},
+) {
+  const id = randomUUID();
+  writeTestFile(getOriginalPath(stores.workspaces.getActive(), id), jpeg);
+  return actions.addPhoto(issueId, {
+    id,
+    createdAt: Date.now(),
+    width: 1000,
+    height: 750,
+    markup: CENTER_CIRCLE,
+    isAfter: false,
+    ...overrides,
+  });
+}
+
+/** Stores one record of every kind, changed settings and a logo. */
+export async function addInspection(context: ServiceContext) {
+  const project = addProject(context);
+  const assignee = addAssignee(context, project.groupId);
+  const issue = addIssue(context, project.id, {
+    description: 'Façade “north”\nsecond line 🏠',
+    assigneeId: assignee.id,
+  });
+  const jpeg = await createPlainImage(1000, 750).jpeg().toBuffer();
+  const photo = addStoredPhoto(context, issue.id, jpeg);
+  const logoUri = `settings/logo-${randomUUID()}.png`;
+  writeTestFile(
+    `${context.adapters.files.documentDirectory}/${logoUri}`,
+    await createPlainImage(16, 16).png().toBuffer(),
+  );
+  context.stores.settings.update({
+    logoUri,
+    companyName: 'Northgate Surveys',
+    reminderTime: '07:30',
+  });
+  return { project, assignee, issue, photo, jpeg, logoUri };
+}
+
+/** A premium account's device that holds an inspection and no backup yet. */
+export async function createPremiumDevice(options?: TestDeviceOptions) {
+  const device = launchDevice(createTestDevice(options));
+  signInAsPremium(device);
+  return { ...device, ...(await addInspection(device)) };
+}
+
+/** A new device, under another root path, that the system has set up. */
+export function createReplacementDevice(
+  source: { rootDirectory: string },
+  setName: BackupSetName = 'iCloud',
+) {
+  const device = createTestDevice({ platform: getSetPlatform(setName) });
+  copyBackupSet(source, device, setName);
+  return launchDevice(device);
+}
+
+export async function restoreToNewDevice(
+  ...args: Parameters<typeof createReplacementDevice>
+) {
+  const device = createReplacementDevice(...args);
+  await device.backup.restoreBackups();
+  return device;
+}
+
+/** Starts the backup service, calls `runInForeground`, and leaves the app. */
+export async function runSession(
+  { backup, controls }: BackupDevice,
+  runInForeground: () => unknown = () => {},
+) {
+  const stop = backup.start();
+  await backup.waitUntilIdle();
+  await runInForeground();
+  controls.setState({ isForeground: false });
+  await backup.waitUntilIdle();
+  stop();
+  controls.setState({ isForeground: true });
+}
+
+export function readEntries({ records }: Workspace) {
+  return mapValues(records.tables, table =>
+    keyBy<RecordEntry<BaseRecord>, string>(
+      table.listEntries(),
+      entry => entry.record.id,
+    ),
+  );
+}
+
+export function getSnapshotFilePath(
+  device: { rootDirectory: string },
+  sequence: number,
+  workspaceId = USER_ID,
+) {
+  return getDocumentPath(
+    device,
+    `backup/${workspaceId}/snapshot-${sequence}.jsonl`,
+  );
+}
+
+export function truncateFile(path: string, removedByteCount = 100) {
+  truncateSync(path, statSync(path).size - removedByteCount);
+}
+
+export function replaceInFile(path: string, text: string, replacement: string) {
+  writeFileSync(path, readFileSync(path, 'utf8').replaceAll(text, replacement));
+}
