@@ -7,6 +7,7 @@ import type { Adapters } from 'src/types/adapters';
 import { createBrowserViews } from './browser/browserViews';
 import { ControlPanel } from './browser/ControlPanel';
 import { createDeviceClient } from './browser/deviceClient';
+import { suppressClicksAfterDrags } from './browser/dragClicks';
 import { chooseFiles, presentSharedFiles } from './browser/fileDialogs';
 import { simulateFontScale } from './browser/fontScale';
 import {
@@ -58,6 +59,7 @@ const adapters: Adapters = {
 };
 
 simulateFontScale(controls);
+suppressClicksAfterDrags();
 setInterval(reminders.deliverDueReminders, REMINDER_POLL_INTERVAL_MS);
 createRoot(document.getElementById('app')!).render(<App adapters={adapters} />);
 

@@ -7,13 +7,11 @@ import { getEmulatorAddress, PROJECT_ID } from './config';
 
 interface EmulatorClientOptions {
   persistence: Persistence;
-  host?: string;
   appName?: string;
 }
 
 export function createEmulatorClient({
   persistence,
-  host,
   appName,
 }: EmulatorClientOptions): FirebaseClient {
   const client = createFirebaseClient({
@@ -22,19 +20,14 @@ export function createEmulatorClient({
     appName,
     functionsUrl: `http://${getEmulatorAddress(
       'functions',
-      host,
     )}/${PROJECT_ID}/us-central1`,
     firestoreSettings: {
-      host: getEmulatorAddress('firestore', host),
+      host: getEmulatorAddress('firestore'),
       ssl: false,
     },
   });
-  connectAuthEmulator(
-    client.auth,
-    `http://${getEmulatorAddress('auth', host)}`,
-    {
-      disableWarnings: true,
-    },
-  );
+  connectAuthEmulator(client.auth, `http://${getEmulatorAddress('auth')}`, {
+    disableWarnings: true,
+  });
   return client;
 }

@@ -7,7 +7,7 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export function getEmulatorAddress(
   name: 'auth' | 'firestore' | 'functions',
-  host = LOOPBACK_HOST,
 ): string {
-  return `${host}:${firebaseJson.emulators[name].port}`;
+  const { host, port } = firebaseJson.emulators[name];
+  return `${host}:${port}`;
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from 'src/hooks/useLayout';
 import { createStylesHook } from 'src/theme/theme';
 import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
 
@@ -9,8 +10,10 @@ import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
   return (
     <KeyboardStickyView
+      enabled={!isShort}
       offset={{ opened: bottom }}
       style={[styles.bar, { paddingBottom: bottom }]}
     >

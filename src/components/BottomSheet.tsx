@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from 'src/hooks/useLayout';
 import { createStylesHook } from 'src/theme/theme';
 import { DURATIONS_MS, GUTTER, RADII, SPACING } from 'src/theme/tokens';
 import { Overlay } from './Overlay';
@@ -31,6 +32,18 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const paddingBottom = (isKeyboardVisible ? 0 : insets.bottom) + SPACING.md;
+  // Above the keyboard, a short screen has room for one field and nothing else.
+  const isShort = useIsShortLayout();
+  const header = (
+    <View style={styles.header}>
+      <Typography role="heading" variant="heading" numberOfLines={2}>
+        {title}
+      </Typography>
+      <RoundButton icon="xmark" label="Close" onPress={onClose} />
+    </View>
+  );
+  const footerView = footer && <View style={styles.footer}>{footer}</View>;
+
   return (
     <Overlay position="bottom" onClose={onClose}>
       <Animated.View
@@ -41,20 +54,16 @@ export function BottomSheet({
         entering={FadeInDown.duration(DURATIONS_MS.normal)}
         style={[styles.sheet, { paddingBottom }]}
       >
-        <View style={styles.header}>
-          <Typography role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Typography>
-          <RoundButton icon="xmark" label="Close" onPress={onClose} />
-        </View>
+        {!isShort && header}
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={!isList && styles.content}
         >
-          {children}
+          {isShort && header}
+          <View style={!isList && styles.content}>{children}</View>
+          {isShort && footerView}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {!isShort && footerView}
       </Animated.View>
     </Overlay>
   );

@@ -7,17 +7,27 @@ interface CardProps {
   children: ReactNode;
   /** Set it to false when a child, such as a Touchable, fills the card. */
   isPadded?: boolean;
+  /** Matches the height of the tallest card in its CardGrid row. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export function Card({
   children,
   isPadded = true,
+  isStretched,
   style,
 }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, isPadded && styles.padded, style]}>
+    <View
+      style={[
+        styles.card,
+        isPadded && styles.padded,
+        isStretched && styles.stretched,
+        style,
+      ]}
+    >
       {children}
     </View>
   );
@@ -30,5 +40,6 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.divider,
     borderRadius: RADII.card,
   },
+  stretched: { flexGrow: 1 },
   padded: { gap: SPACING.md, padding: SPACING.lg },
 }));

@@ -1,6 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import {
+  createContext,
+  useCallback,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import { GUTTER, SPACING } from 'src/theme/tokens';
+
+/** Scrolls the enclosing row so that the chip with this layout is centred. */
+export const CenterChipContext = createContext(
+  (_layout: LayoutRectangle) => {},
+);
 
 interface ChipRowProps {
   label: string;
@@ -9,8 +20,20 @@ interface ChipRowProps {
 
 /** Scrolls chips from edge to edge inside a parent that has the gutter. */
 export function ChipRow({ label, children }: ChipRowProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const rowWidth = useRef(Infinity);
+  const centerChip = useCallback(({ x, width }: LayoutRectangle) => {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, x + (width - rowWidth.current) / 2),
+    });
+  }, []);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={event => {
+        rowWidth.current = event.nativeEvent.layout.width;
+      }}
       role="group"
       aria-label={label}
       horizontal
@@ -19,7 +42,7 @@ export function ChipRow({ label, children }: ChipRowProps): ReactElement {
       style={styles.row}
       contentContainerStyle={styles.content}
     >
-      {children}
+      <CenterChipContext value={centerChip}>{children}</CenterChipContext>
     </ScrollView>
   );
 }

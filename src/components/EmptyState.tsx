@@ -33,7 +33,12 @@ export function EmptyState({
         <HouseIllustration />
       )}
       <View style={styles.texts}>
-        <Typography role="heading" variant="title" isCentered>
+        <Typography
+          role="heading"
+          variant="title"
+          isCentered
+          style={styles.title}
+        >
           {title}
         </Typography>
         <Typography color="mutedForeground" isCentered>
@@ -59,5 +64,6 @@ const styles = StyleSheet.create({
     paddingBottom: 56,
   },
   texts: { alignSelf: 'stretch', gap: SPACING.sm },
+  title: { paddingHorizontal: SPACING.xl },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm },
 });

@@ -1,6 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, useEffect, useState, type ReactElement } from 'react';
+import type { LayoutRectangle } from 'react-native';
 import { createStylesHook } from 'src/theme/theme';
 import { RADII, SPACING } from 'src/theme/tokens';
+import { CenterChipContext } from './ChipRow';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -26,8 +28,18 @@ export function FilterChip({
 }: FilterChipProps): ReactElement {
   const styles = useStyles();
   const detailColor = isSelected ? 'onPrimary' : 'mutedForeground';
+  const centerChip = useContext(CenterChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isSelected && layout) {
+      centerChip(layout);
+    }
+  }, [centerChip, isSelected, layout]);
+
   return (
     <Touchable
+      onLayout={event => setLayout(event.nativeEvent.layout)}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={count === undefined ? label : `${label}, ${count}`}

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from 'src/hooks/useLayout';
 import type { ColorName } from 'src/theme/colors';
 import { SPACING } from 'src/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -40,6 +41,7 @@ export function ListRow({
   accessibilityLabel = compact([title, subtitle, value]).join(', '),
   onPress,
 }: ListRowProps): ReactElement {
+  const hasWideTitles = useIsNarrowLayout() && subtitle !== undefined;
   const content = (
     <>
       {leading}
@@ -49,10 +51,11 @@ export function ListRow({
         </View>
       )}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, hasWideTitles && styles.wideTitles]}>
           <Typography
             variant={leading || isSelected ? 'strong' : 'body'}
             color={isDestructive ? 'error' : 'foreground'}
+            numberOfLines={leading ? 3 : undefined}
           >
             {title}
           </Typography>
@@ -109,4 +112,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  wideTitles: { flexBasis: '75%' },
 });

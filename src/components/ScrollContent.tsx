@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortLayout } from 'src/hooks/useLayout';
 import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
 
 /** Leaves room for the ActionBar and for one row below the focused field. */
@@ -20,11 +21,12 @@ export function ScrollContent({
   isFullWidth,
   hasFloatingButton,
 }: ScrollContentProps): ReactElement {
+  const bottomOffset = useIsShortLayout() ? GUTTER : FOCUSED_FIELD_OFFSET;
   const clearance = hasFloatingButton ? SIZES.control + GUTTER : 0;
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER + clearance;
   return (
     <KeyboardAwareScrollView
-      bottomOffset={FOCUSED_FIELD_OFFSET}
+      bottomOffset={bottomOffset}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
       contentContainerStyle={styles.container}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsNarrowLayout } from 'src/hooks/useLayout';
 import type { ColorName } from 'src/theme/colors';
 import { useTheme } from 'src/theme/theme';
 import { RADII, SPACING } from 'src/theme/tokens';
@@ -31,9 +32,13 @@ export function StatTile({
 }: StatTileProps): ReactElement {
   const colorNames = VARIANTS[variant];
   const backgroundColor = useTheme().colors[colorNames.fill];
+  const paddingLeft = useIsNarrowLayout() ? SPACING.sm : SPACING.md;
   const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View accessible style={[styles.tile, { backgroundColor, flexBasis }]}>
+    <View
+      accessible
+      style={[styles.tile, { backgroundColor, flexBasis, paddingLeft }]}
+    >
       <Typography variant="heading" color={colorNames.value}>
         {value.toLocaleString('en-GB')}
       </Typography>
@@ -56,7 +61,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
     flexGrow: 1,
-    paddingLeft: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.field,
   },

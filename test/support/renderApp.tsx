@@ -14,6 +14,12 @@ import { createTestDevice, type TestDevice } from './testDevice';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The services update the UI when real file work ends, which can be between two
+// steps of a test, so React must not expect every update to be inside act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 /** Launches the app on the data that `device` has stored. Returns its adapters. */
 export async function renderApp(
   device: TestDevice = createTestDevice(),

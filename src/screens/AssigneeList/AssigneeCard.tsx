@@ -51,7 +51,7 @@ export function AssigneeCard({
   }
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} isStretched>
       <ListRow
         leading={<Initials name={name} />}
         title={name}

@@ -39,7 +39,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
   const overdueLabel = `${overdueCount} overdue`;
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} isStretched>
       <ListRow
         leading={
           isOwner ? (

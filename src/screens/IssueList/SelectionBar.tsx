@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionBar } from 'src/components/ActionBar';
 import { AssigneePickerSheet } from 'src/components/AssigneePickerSheet';
 import { ConfirmDialog } from 'src/components/ConfirmDialog';
@@ -14,6 +14,8 @@ import type { ColorName } from 'src/theme/colors';
 import { SIZES, SPACING } from 'src/theme/tokens';
 import type { Issue, IssueFields } from 'src/types/records';
 import { areAllComplete, useToggleCompletion } from './useToggleCompletion';
+
+const MIN_ACTION_WIDTH = 64;
 
 interface SelectionBarProps {
   groupId: string;
@@ -30,6 +32,7 @@ export function SelectionBar({
   const toggleCompletion = useToggleCompletion();
   const [overlay, setOverlay] = useState<'assignee' | 'dueDate' | 'delete'>();
   const closeOverlay = (): void => setOverlay(undefined);
+  const flexBasis = MIN_ACTION_WIDTH * useWindowDimensions().fontScale;
   const issueIds = issues.map(issue => issue.id);
   const countLabel = formatCount(issues.length, 'issue');
 
@@ -65,7 +68,7 @@ export function SelectionBar({
         disabled={isDisabled}
         isDimmed={isDisabled}
         onPress={onPress}
-        style={styles.action}
+        style={[styles.action, { flexBasis }]}
       >
         <Icon name={icon} size={18} color={color} />
         <Typography variant="badge">{label}</Typography>
@@ -116,7 +119,6 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    minWidth: 60,
     minHeight: SIZES.control,
     alignItems: 'center',
     justifyContent: 'center',

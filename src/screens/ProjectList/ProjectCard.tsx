@@ -52,7 +52,7 @@ export function ProjectCard({
   const countLabels = `${counts.notComplete} open, ${counts.overdue} overdue, ${counts.complete} complete`;
 
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} isStretched>
       <Touchable
         aria-label={[project.name, details, countLabels]
           .filter(Boolean)
