@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import type { Timestamp } from 'src/types/common';
 import type { Issue } from 'src/types/records';
 import { BUILT_IN_LOCATIONS, BUILT_IN_TITLES } from './builtInSuggestions';
@@ -70,7 +70,10 @@ export function rankSuggestions(
   return [...suggestions.values()].sort(COMPARATORS[field]);
 }
 
-/** Returns the best suggestions in which each typed word starts a word. */
+/**
+ * Returns the best suggestions in which each typed word starts a word. Those
+ * that begin with the first word come first.
+ */
 export function findSuggestions(
   rankedSuggestions: readonly Suggestion[],
   typedText: string,
@@ -78,11 +81,13 @@ export function findSuggestions(
   const prefixes = foldText(typedText)
     .split(' ')
     .map(word => ` ${word}`);
-  return prefixes
-    .reduce(
-      (matches, prefix) =>
-        matches.filter(({ searchText }) => searchText.includes(prefix)),
-      rankedSuggestions,
-    )
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const matches = prefixes.reduce(
+    (candidates, prefix) =>
+      candidates.filter(({ searchText }) => searchText.includes(prefix)),
+    rankedSuggestions,
+  );
+  const [leadingMatches, otherMatches] = partition(matches, ({ searchText }) =>
+    searchText.startsWith(prefixes[0]),
+  );
+  return leadingMatches.concat(otherMatches).slice(0, MAX_SUGGESTION_COUNT);
 }

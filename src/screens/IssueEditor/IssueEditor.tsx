@@ -12,6 +12,7 @@ import { useBackButton } from 'src/hooks/useBackButton';
 import { useDraft } from 'src/hooks/useDraft';
 import { useServices } from 'src/hooks/useServices';
 import { useCanEditGroup, useRecords } from 'src/hooks/useWorkspace';
+import { hasChanges } from 'src/services/drafts/draftContent';
 import { getProject } from 'src/store/queries';
 import type { DraftTarget } from 'src/types/draft';
 import type { Issue } from 'src/types/records';
@@ -53,7 +54,8 @@ export function IssueEditor({
     records.getNextIssueNumber(projectId),
   );
   const canEdit = useCanEditGroup(project?.groupId ?? '');
-  const hasDraft = useDraft(issueId) !== undefined;
+  const draft = useDraft(issueId);
+  const hasDraft = draft !== undefined;
   const content = useDraftContent(target);
   const { issue } = content;
   const [isOpenedAsNew] = useState(!issue);
@@ -90,7 +92,9 @@ export function IssueEditor({
   }
 
   function submitForm(onSuccess: (savedIssue: Issue) => void): void {
-    if (validation.validateFields()) {
+    // A second tap on "Save and next" reaches the blank form under the camera.
+    const isUnderCamera = startWithCamera && hasDraft && !hasChanges(draft);
+    if (!isUnderCamera && validation.validateFields()) {
       saveIssue(onSuccess);
     }
   }
@@ -158,6 +162,7 @@ export function IssueEditor({
           groupId={project.groupId}
           content={content}
           validation={validation}
+          isOpenedAsNew={isOpenedAsNew}
           canEdit={canEdit}
           onChange={changes =>
             tryAction(() => drafts.changeFields(target, changes))

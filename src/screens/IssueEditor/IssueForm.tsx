@@ -24,6 +24,7 @@ interface IssueFormProps {
   content: DraftContent;
   validation: FieldValidation;
   canEdit: boolean;
+  isOpenedAsNew: boolean;
   onChange(changes: Partial<IssueFields>): void;
 }
 
@@ -32,6 +33,7 @@ export function IssueForm({
   content: { issue, fields },
   validation: { getFieldProps },
   canEdit,
+  isOpenedAsNew,
   onChange,
 }: IssueFormProps): ReactElement {
   const { dueDate, assigneeId, priority, status } = fields;
@@ -61,8 +63,21 @@ export function IssueForm({
     onChange({ assigneeId: selectedId });
   }
 
+  // A re-inspection is about the status, so a saved issue shows it first.
+  const statusSection = (
+    <Section title="Status">
+      <SegmentedControl
+        label="Status"
+        options={STATUS_LABELS}
+        value={status}
+        isDisabled={!canEdit}
+        onChange={value => onChange({ status: value })}
+      />
+    </Section>
+  );
   return (
     <>
+      {!isOpenedAsNew && statusSection}
       <SuggestingField
         {...getFieldProps('title')}
         label="Title"
@@ -71,7 +86,7 @@ export function IssueForm({
         readOnly={!canEdit}
         groupId={groupId}
         field="title"
-        isInitiallyOpen={!issue}
+        isInitiallyOpen={isOpenedAsNew}
         onChangeText={title => onChange({ title })}
         onSelectSuggestion={selectTitle}
       />
@@ -84,7 +99,7 @@ export function IssueForm({
         readOnly={!canEdit}
         groupId={groupId}
         field="location"
-        isInitiallyOpen={!issue}
+        isInitiallyOpen={isOpenedAsNew}
         onChangeText={text => onChange({ location: text || null })}
         onSelectSuggestion={({ text }) => onChange({ location: text })}
       />
@@ -119,15 +134,7 @@ export function IssueForm({
           onChange={value => onChange({ priority: value })}
         />
       </Section>
-      <Section title="Status">
-        <SegmentedControl
-          label="Status"
-          options={STATUS_LABELS}
-          value={status}
-          isDisabled={!canEdit}
-          onChange={value => onChange({ status: value })}
-        />
-      </Section>
+      {isOpenedAsNew && statusSection}
       <TextField
         {...getFieldProps('description')}
         label="Description"

@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from 'src/components/Icon';
 import { Thumbnail } from 'src/components/Thumbnail';
 import { Touchable } from 'src/components/Touchable';
 import { Typography } from 'src/components/Typography';
+import { useIsNarrowLayout } from 'src/hooks/useLayout';
 import { createStylesHook, useTheme } from 'src/theme/theme';
-import { RADII, SHADOWS, SPACING } from 'src/theme/tokens';
+import { GUTTER, RADII, SHADOWS, SPACING } from 'src/theme/tokens';
 import type { PhotoContent } from 'src/types/records';
 
-/** Three tiles fit the narrowest phone. */
-const TILE_SIZE = 90;
+const MAX_TILE_SIZE = 104;
 const MAX_TILE_FONT_SCALE = 1.4;
+
+/** The tiles fill the width of a phone. */
+function useTileSize(): number {
+  const columnCount = useIsNarrowLayout() ? 3 : 4;
+  const rowWidth = useWindowDimensions().width - 2 * GUTTER;
+  const size = (rowWidth - (columnCount - 1) * SPACING.sm) / columnCount;
+  return Math.min(Math.floor(size), MAX_TILE_SIZE);
+}
 
 interface PhotoTileProps {
   photo: PhotoContent;
@@ -28,6 +36,7 @@ export function PhotoTile({
   onOpenMenu,
 }: PhotoTileProps): ReactElement {
   const styles = useStyles();
+  const size = useTileSize();
   return (
     <View>
       <Touchable
@@ -35,7 +44,7 @@ export function PhotoTile({
         onPress={onPress}
         onLongPress={onOpenMenu}
       >
-        <Thumbnail photo={photo} size={TILE_SIZE} />
+        <Thumbnail photo={photo} size={size} />
         {photo.isAfter && (
           <View style={styles.afterTag}>
             <Typography
@@ -66,9 +75,10 @@ export function PhotoTile({
 
 export function PendingTile(): ReactElement {
   const styles = useStyles();
+  const size = useTileSize();
   const { colors } = useTheme();
   return (
-    <View style={[styles.tile, styles.pending]}>
+    <View style={[styles.tile, styles.pending, { width: size }]}>
       <ActivityIndicator aria-label="Adding photo" color={colors.primary} />
     </View>
   );
@@ -88,6 +98,7 @@ export function SourceTile({
   onPress,
 }: SourceTileProps): ReactElement {
   const styles = useStyles();
+  const size = useTileSize();
   return (
     <Touchable
       aria-label={label}
@@ -95,7 +106,7 @@ export function SourceTile({
       disabled={isDisabled}
       isDimmed={isDisabled}
       onPress={onPress}
-      style={[styles.tile, styles.source]}
+      style={[styles.tile, styles.source, { width: size }]}
     >
       <Icon name={icon} size={20} color="primary" />
       <Typography
@@ -111,8 +122,7 @@ export function SourceTile({
 
 const useStyles = createStylesHook(colors => ({
   tile: {
-    width: TILE_SIZE,
-    height: TILE_SIZE,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

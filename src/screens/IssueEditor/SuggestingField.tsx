@@ -13,6 +13,9 @@ import { useWorkspace } from 'src/hooks/useWorkspace';
 import { listGroupIssues } from 'src/store/queries';
 import { SPACING } from 'src/theme/tokens';
 
+/** A read-only field cannot be scrolled sideways, so longer text wraps. */
+const MAX_ONE_LINE_LENGTH = 32;
+
 interface SuggestingFieldProps extends TextFieldProps {
   groupId: string;
   field: SuggestionField;
@@ -58,6 +61,7 @@ export function SuggestingField({
     <View style={styles.container}>
       <TextField
         {...fieldProps}
+        multiline={readOnly && value.length > MAX_ONE_LINE_LENGTH}
         returnKeyType="done"
         onFocus={() => setIsOpen(true)}
         onChangeText={text => {
