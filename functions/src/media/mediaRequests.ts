@@ -70,11 +70,10 @@ export async function uploadOriginal(
   bytes: Buffer,
 ): Promise<void> {
   assertValidOriginal(bytes);
-  await firestore.runTransaction(async transaction => {
+  await writeMedia(photo, bytes, async transaction => {
     if (!(await readEditablePhoto(transaction, userId, photo))) {
       throw createNotFoundError(photo.id);
     }
-    await writeMedia(transaction, photo, bytes);
   });
 }
 

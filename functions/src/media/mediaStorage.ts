@@ -31,34 +31,42 @@ async function readMetadata(
   return firstChunk.data() as MediaMetadata | undefined;
 }
 
-/** Succeeds for the bytes that are already stored, and refuses other bytes. */
+/**
+ * Refuses bytes that differ from the stored ones. Writing the same bytes again
+ * completes an interrupted write. `assertWritable` runs in the transaction of
+ * each chunk, so that no chunk outlives a concurrent deletion.
+ */
 export async function writeMedia(
-  transaction: Transaction,
   photo: PhotoReference,
   bytes: Buffer,
+  assertWritable: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
-  const storedMetadata = await readMetadata(transaction, photo);
-  if (storedMetadata?.sha256 === sha256) {
-    return;
+  const metadata: MediaMetadata = {
+    chunkCount: Math.ceil(bytes.length / CHUNK_BYTE_COUNT),
+    sha256: createHash('sha256').update(bytes).digest('hex'),
+  };
+  for (const index of range(metadata.chunkCount)) {
+    await firestore.runTransaction(async transaction => {
+      await assertWritable(transaction);
+      const storedMetadata = await readMetadata(transaction, photo);
+      const isNew = index === 0 && !storedMetadata;
+      if (!isNew && storedMetadata?.sha256 !== metadata.sha256) {
+        throw new AppError(
+          'conflict',
+          `photoId=${photo.id} is stored with different bytes`,
+          'A different original of this photo has already been uploaded.',
+        );
+      }
+      const offset = index * CHUNK_BYTE_COUNT;
+      transaction.set(getChunkReference(photo, index), {
+        ...metadata,
+        bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT),
+      });
+    });
   }
-  if (storedMetadata) {
-    throw new AppError(
-      'conflict',
-      `photoId=${photo.id} is stored with different bytes`,
-      'A different original of this photo has already been uploaded.',
-    );
-  }
-  const offsets = range(0, bytes.length, CHUNK_BYTE_COUNT);
-  offsets.forEach((offset, index) =>
-    transaction.set(getChunkReference(photo, index), {
-      chunkCount: offsets.length,
-      sha256,
-      bytes: bytes.subarray(offset, offset + CHUNK_BYTE_COUNT),
-    }),
-  );
 }
 
+/** Returns undefined unless every chunk is stored. */
 export async function readMedia(
   transaction: Transaction,
   photo: PhotoReference,
@@ -72,9 +80,10 @@ export async function readMedia(
       transaction.get(getChunkReference(photo, index)),
     ),
   );
-  return Buffer.concat(
-    [firstChunk, ...otherChunks].map(chunk => chunk.get('bytes')),
-  );
+  const chunks = [firstChunk, ...otherChunks];
+  return chunks.every(chunk => chunk.exists)
+    ? Buffer.concat(chunks.map(chunk => chunk.get('bytes')))
+    : undefined;
 }
 
 /** Succeeds when the photo has no media. */
