@@ -37,7 +37,9 @@ export function queuePick(
 }
 
 /** Loads what `device` has stored, as a launch does. */
-export function loadDraftContext(device: TestDevice & { target: DraftTarget }) {
+export function loadDraftContext(
+  device: TestDevice & { groupId: string; target: DraftTarget },
+) {
   const { target } = device;
   const context = createServiceContext(device.adapters);
   const drafts = createDraftService(context);
@@ -62,8 +64,9 @@ export function loadDraftContext(device: TestDevice & { target: DraftTarget }) {
 /** A device with one project, and a `target` for a new issue in it. */
 export function createDraftContext() {
   const context = createTestContext();
-  const target = { projectId: addProject(context).id, issueId: randomUUID() };
-  return loadDraftContext({ ...context, target });
+  const { id: projectId, groupId } = addProject(context);
+  const target = { projectId, issueId: randomUUID() };
+  return loadDraftContext({ ...context, groupId, target });
 }
 
 /** Like createDraftContext, with `target` saved as "Loose hinge". */

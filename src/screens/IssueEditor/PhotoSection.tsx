@@ -8,12 +8,12 @@ import { MAX_PHOTOS_PER_ISSUE } from 'src/domain/limits';
 import { PHOTO_LIMIT_MESSAGE } from 'src/domain/photoCount';
 import { showError } from 'src/hooks/toasts';
 import { useServices } from 'src/hooks/useServices';
-import { SPACING } from 'src/theme/tokens';
 import type { DraftTarget } from 'src/types/draft';
 import type { PhotoContent } from 'src/types/records';
 import { PhotoMenu } from './PhotoMenu';
 import { PendingTile, PhotoTile, SourceTile } from './PhotoTiles';
 import type { PhotoCaptureControls } from './usePhotoCapture';
+import { TILE_GAP, useTileGrid } from './useTileGrid';
 
 const SOURCES = [
   {
@@ -53,6 +53,8 @@ export function PhotoSection({
   const photoCount = photos.length + pendingCount;
   const isFull = photoCount >= MAX_PHOTOS_PER_ISSUE;
   const sources = canEdit && !isFull ? SOURCES : [];
+  const { columnCount } = useTileGrid();
+  const hasSpareCell = (photoCount + sources.length) % columnCount > 0;
 
   return (
     <>
@@ -78,7 +80,7 @@ export function PhotoSection({
             onPress={() => addPhotos(source)}
           />
         ))}
-        {canEdit && photoCount > 0 && (
+        {canEdit && photoCount > 0 && (isFull || hasSpareCell) && (
           <Typography
             variant="secondary"
             color="mutedForeground"
@@ -121,7 +123,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: TILE_GAP,
   },
   limitMessage: { flexGrow: 1, flexBasis: 160 },
 });

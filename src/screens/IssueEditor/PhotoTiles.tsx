@@ -1,24 +1,15 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Icon, type IconName } from 'src/components/Icon';
 import { Thumbnail } from 'src/components/Thumbnail';
 import { Touchable } from 'src/components/Touchable';
 import { Typography } from 'src/components/Typography';
-import { useIsNarrowLayout } from 'src/hooks/useLayout';
 import { createStylesHook, useTheme } from 'src/theme/theme';
-import { GUTTER, RADII, SHADOWS, SPACING } from 'src/theme/tokens';
+import { RADII, SHADOWS, SPACING } from 'src/theme/tokens';
 import type { PhotoContent } from 'src/types/records';
+import { useTileGrid } from './useTileGrid';
 
-const MAX_TILE_SIZE = 104;
 const MAX_TILE_FONT_SCALE = 1.4;
-
-/** The tiles fill the width of a phone. */
-function useTileSize(): number {
-  const columnCount = useIsNarrowLayout() ? 3 : 4;
-  const rowWidth = useWindowDimensions().width - 2 * GUTTER;
-  const size = (rowWidth - (columnCount - 1) * SPACING.sm) / columnCount;
-  return Math.min(Math.floor(size), MAX_TILE_SIZE);
-}
 
 interface PhotoTileProps {
   photo: PhotoContent;
@@ -36,7 +27,7 @@ export function PhotoTile({
   onOpenMenu,
 }: PhotoTileProps): ReactElement {
   const styles = useStyles();
-  const size = useTileSize();
+  const { tileSize } = useTileGrid();
   return (
     <View>
       <Touchable
@@ -44,7 +35,7 @@ export function PhotoTile({
         onPress={onPress}
         onLongPress={onOpenMenu}
       >
-        <Thumbnail photo={photo} size={size} />
+        <Thumbnail photo={photo} size={tileSize} />
         {photo.isAfter && (
           <View style={styles.afterTag}>
             <Typography
@@ -75,10 +66,10 @@ export function PhotoTile({
 
 export function PendingTile(): ReactElement {
   const styles = useStyles();
-  const size = useTileSize();
+  const { tileSize } = useTileGrid();
   const { colors } = useTheme();
   return (
-    <View style={[styles.tile, styles.pending, { width: size }]}>
+    <View style={[styles.tile, styles.pending, { width: tileSize }]}>
       <ActivityIndicator aria-label="Adding photo" color={colors.primary} />
     </View>
   );
@@ -98,7 +89,7 @@ export function SourceTile({
   onPress,
 }: SourceTileProps): ReactElement {
   const styles = useStyles();
-  const size = useTileSize();
+  const { tileSize } = useTileGrid();
   return (
     <Touchable
       aria-label={label}
@@ -106,7 +97,7 @@ export function SourceTile({
       disabled={isDisabled}
       isDimmed={isDisabled}
       onPress={onPress}
-      style={[styles.tile, styles.source, { width: size }]}
+      style={[styles.tile, styles.source, { width: tileSize }]}
     >
       <Icon name={icon} size={20} color="primary" />
       <Typography

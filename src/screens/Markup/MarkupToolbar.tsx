@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from 'src/components/Icon';
 import { Touchable } from 'src/components/Touchable';
 import { Typography } from 'src/components/Typography';
@@ -11,7 +11,8 @@ import type { MarkupColor } from 'src/types/markup';
 import { COLOR_LABELS, TOOL_LABELS } from './markupLabels';
 import type { EditorTool, MarkupEditor } from './useMarkupEditor';
 
-const MAX_TOOL_FONT_SCALE = 1.3;
+/** The window width that five labelled tools need at the normal text size. */
+const LABELLED_TOOLS_WIDTH = 300;
 const TOOL_ICONS = {
   select: 'arrow-pointer',
   pen: 'pencil',
@@ -45,6 +46,8 @@ export function MarkupToolbar({
   saveButton,
 }: MarkupToolbarProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabels = width >= LABELLED_TOOLS_WIDTH * fontScale;
   return (
     <View style={styles.toolbar}>
       <View role="radiogroup" aria-label="Tool" style={styles.tools}>
@@ -61,13 +64,11 @@ export function MarkupToolbar({
               style={[styles.tool, isSelected && styles.selectedTool]}
             >
               <ToolIcon tool={tool} color={color} />
-              <Typography
-                variant="badge"
-                color={color}
-                maxFontSizeMultiplier={MAX_TOOL_FONT_SCALE}
-              >
-                {TOOL_LABELS[tool]}
-              </Typography>
+              {hasRoomForLabels && (
+                <Typography variant="badge" color={color}>
+                  {TOOL_LABELS[tool]}
+                </Typography>
+              )}
             </Touchable>
           );
         })}
