@@ -1,43 +1,23 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, type IconName } from 'src/components/Icon';
+import { Icon } from 'src/components/Icon';
 import { Typography } from 'src/components/Typography';
-import { LIMIT_MESSAGES } from 'src/store/freeLimits';
 import { createStylesHook } from 'src/theme/theme';
 import { RADII, SPACING } from 'src/theme/tokens';
-import type { PaywallReason } from 'src/types/navigation';
+import { BENEFITS } from './offerText';
 
 const MAX_HEADLINE_FONT_SCALE = 1.3;
 
-const REASON_MESSAGES: Record<PaywallReason, string> = {
-  ...LIMIT_MESSAGES,
-  csv: 'CSV export comes with Premium',
-  sharing: 'Sharing comes with Premium',
-  sync: 'Sync comes with Premium',
-  backup: 'Backup comes with Premium',
-  upgrade: 'Snagging Audit Premium',
-};
-
-const BENEFITS: { icon: IconName; label: string }[] = [
-  { icon: 'infinity', label: 'Unlimited groups, projects, issues' },
-  { icon: 'arrows-rotate', label: 'Sync between phone and tablet' },
-  { icon: 'user-group', label: 'Share groups with your team' },
-  { icon: 'cloud-arrow-up', label: 'Automatic backup' },
-  { icon: 'file-csv', label: 'Export to CSV' },
-];
-
-export function BenefitsCard({
-  reason,
-}: {
-  reason: PaywallReason;
-}): ReactElement {
+export function BenefitsCard({ caption }: { caption?: string }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <View style={styles.titles}>
-        <Typography variant="secondary" color="onSummaryMuted">
-          {REASON_MESSAGES[reason]}
-        </Typography>
+        {caption !== undefined && (
+          <Typography variant="secondary" color="onSummaryMuted">
+            {caption}
+          </Typography>
+        )}
         <Typography
           role="heading"
           variant="display"

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from 'src/components/Touchable';
 import { Typography } from 'src/components/Typography';
 import { showError } from 'src/hooks/toasts';
+import { useIsWideLayout } from 'src/hooks/useLayout';
 import { useServices } from 'src/hooks/useServices';
 import { SPACING } from 'src/theme/tokens';
 
 export function LegalFooter(): ReactElement {
   const { legalLinks, system } = useServices().adapters;
+  const isWide = useIsWideLayout();
 
   function renderLink(label: string, url: string): ReactElement {
     return (
@@ -29,7 +31,9 @@ export function LegalFooter(): ReactElement {
   }
 
   return (
-    <View style={styles.footer}>
+    <View
+      style={[styles.footer, isWide ? styles.besideButton : styles.belowButton]}
+    >
       <Typography variant="badge" color="mutedForeground">
         Renews until you cancel
       </Typography>
@@ -42,14 +46,17 @@ export function LegalFooter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The links' touch targets take the place of the action bar's spacing.
   footer: {
-    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACING.md,
+  },
+  besideButton: { marginLeft: SPACING.sm },
+  // The links' touch targets take the place of the action bar's spacing.
+  belowButton: {
+    width: '100%',
     marginTop: -SPACING.xs,
     marginBottom: -SPACING.sm,
   },

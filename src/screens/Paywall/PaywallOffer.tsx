@@ -6,13 +6,14 @@ import { Button } from 'src/components/Button';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { Typography } from 'src/components/Typography';
 import { formatPlanPrice } from 'src/domain/plans';
-import { useIsWideLayout } from 'src/hooks/useLayout';
+import { useIsNarrowLayout, useIsWideLayout } from 'src/hooks/useLayout';
 import { useServices } from 'src/hooks/useServices';
 import { SPACING } from 'src/theme/tokens';
 import type { PlanId } from 'src/types/billing';
 import type { PaywallReason } from 'src/types/navigation';
 import { BenefitsCard } from './BenefitsCard';
 import { LegalFooter } from './LegalFooter';
+import { REASON_MESSAGES } from './offerText';
 import { PlanList } from './PlanList';
 import { getRenewalTerms } from './storeDetails';
 import { usePlans } from './usePlans';
@@ -31,6 +32,9 @@ export function PaywallOffer({
 }: PaywallOfferProps): ReactElement {
   const { platform } = useServices().adapters.system;
   const isWide = useIsWideLayout();
+  // On a narrow layout the benefits fill the screen, so the plans come first.
+  const isNarrow = useIsNarrowLayout();
+  const reasonMessage = REASON_MESSAGES[reason];
   const { plans, errorMessage, loadPlans } = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
   const plan = plans?.find(({ id }) => id === selectedPlanId) ?? plans?.[0];
@@ -48,9 +52,9 @@ export function PaywallOffer({
             title="Prices are unavailable"
             message={errorMessage}
           />
-          <BenefitsCard reason={reason} />
+          <BenefitsCard caption={reasonMessage} />
           <Typography variant="secondary" color="mutedForeground" isCentered>
-            You can still edit and report on everything you have recorded.
+            You can still edit your issues and send reports.
           </Typography>
         </ScrollContent>
         <ActionBar>
@@ -68,9 +72,15 @@ export function PaywallOffer({
     <>
       <ScrollContent isFullWidth={isWide}>
         <View style={isWide ? styles.columns : styles.stack}>
-          <View style={isWide && styles.column}>
-            <BenefitsCard reason={reason} />
-          </View>
+          {isNarrow ? (
+            <Typography role="heading" variant="heading">
+              {reasonMessage}
+            </Typography>
+          ) : (
+            <View style={isWide && styles.column}>
+              <BenefitsCard caption={reasonMessage} />
+            </View>
+          )}
           <View style={[styles.stack, isWide && styles.column]}>
             <PlanList
               plans={plans}
@@ -83,6 +93,7 @@ export function PaywallOffer({
             </Typography>
           </View>
         </View>
+        {isNarrow && <BenefitsCard />}
       </ScrollContent>
       <ActionBar>
         <Button
@@ -101,12 +112,11 @@ export function PaywallOffer({
 const styles = StyleSheet.create({
   stack: { gap: SPACING.md },
   columns: {
-    flexGrow: 1,
     width: '100%',
     maxWidth: 880,
     alignSelf: 'center',
     flexDirection: 'row',
-    alignItems: 'center',
+    marginVertical: 'auto',
     gap: SPACING.xl,
   },
   column: { flex: 1 },

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { BottomSheet } from 'src/components/BottomSheet';
 import { Button } from 'src/components/Button';
 import { Header } from 'src/components/Header';
 import { Screen } from 'src/components/Screen';
 import { Typography } from 'src/components/Typography';
 import { useIsPremium } from 'src/hooks/useAppState';
+import { SPACING } from 'src/theme/tokens';
 import type { ScreenProps } from 'src/types/navigation';
 import { PaywallOffer } from './PaywallOffer';
 import { PaywallOutcome, type OutcomeName } from './PaywallOutcome';
@@ -54,6 +56,7 @@ export function PaywallScreen({
           label="Restore"
           isDisabled={progressLabel !== undefined}
           onPress={restorePurchases}
+          style={styles.restoreButton}
         />
       </Header>
       <PaywallOffer
@@ -73,3 +76,7 @@ export function PaywallScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreButton: { marginRight: -SPACING.sm },
+});
