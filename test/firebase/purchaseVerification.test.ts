@@ -1,6 +1,10 @@
 import { adminAuth } from 'dev/emulators/admin';
 import { NEVER_SUBSCRIBED } from 'src/domain/entitlement';
-import { deletePurchases } from '../../functions/src/billing/purchases';
+import {
+  deletePurchases,
+  getPurchaseId,
+  purchases,
+} from '../../functions/src/billing/purchases';
 import {
   createCustomer,
   expectRefusal,
@@ -129,6 +133,17 @@ it('refuses a caller whose account is deleted', async () => {
   await adminAuth.deleteUser(userId);
 
   await expectRefusal(verifyPurchase(subscription), 'unauthenticated');
+});
+
+it('discards a reply that is older than the recorded one', async () => {
+  const { verifyPurchase } = await createCustomer('app_store');
+  const subscription = stores.addSubscription();
+  await verifyPurchase(subscription);
+  await purchases
+    .doc(getPurchaseId('app_store', subscription.storeToken))
+    .update({ isEntitled: false, verifiedAt: NEXT_WEEK });
+
+  expect((await verifyPurchase(subscription)).premium).toBe(false);
 });
 
 describe('App Store', () => {

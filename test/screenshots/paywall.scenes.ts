@@ -6,7 +6,11 @@ import type { PreviewApp } from 'test/e2e/support/previewApp';
 import { enterCredentials } from 'test/e2e/support/signIn';
 import { captureState } from './captureState';
 
-async function captureReason(app: PreviewApp, label: string, reason: string) {
+async function captureReason(
+  app: PreviewApp,
+  label: string | RegExp,
+  reason: string,
+) {
   await app.pressButton(label);
   await app.getButton(/^Subscribe for/).waitFor();
   await captureState(app, `paywall-${reason}`);
@@ -32,6 +36,13 @@ test('paywall reasons', async ({ app }) => {
   await captureReason(app, 'Share group', 'sharing');
   await app.pressButton(/^Level 2,/);
   await captureReason(app, 'Snap issue', 'issues');
+  await app.pressButton('Report');
+  await captureReason(app, 'Export CSV', 'csv');
+  await app.launch();
+  await app.pressButton('Settings');
+  await captureReason(app, /^Sync/, 'sync');
+  await app.pressButton(/^Automatic backup/);
+  await captureReason(app, 'Get Premium', 'backup');
 });
 
 test('paywall checkout', async ({ app }) => {

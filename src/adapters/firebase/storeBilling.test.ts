@@ -135,6 +135,14 @@ describe('purchase', () => {
     expect(store.finishTransaction).not.toHaveBeenCalled();
   });
 
+  it("reports that the store returned another account's subscription", async () => {
+    const { billing, server } = createTestBilling();
+    const error = createServerError('purchase_of_other_account');
+    server.verifyPurchase.mockRejectedValue(error);
+
+    await expect(billing.purchase('yearly')).rejects.toBe(error);
+  });
+
   it('succeeds when only finishing fails', async () => {
     const { billing, store } = createTestBilling();
     store.finishTransaction.mockRejectedValue(createNativeError('store_error'));

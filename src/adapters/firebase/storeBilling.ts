@@ -111,6 +111,9 @@ export function createStoreBilling(
       }
       return entitlement;
     } catch (error) {
+      if (hasErrorCode(error, 'purchase_of_other_account')) {
+        throw error;
+      }
       throw new AppError(
         'payment_unverified',
         `Verifying productId=${transaction.productId} failed: ${error}`,
