@@ -1,6 +1,6 @@
 import { isPlainObject, isString } from 'es-toolkit';
 import type { IssueDraft } from 'src/types/draft';
-import type { Report } from 'src/types/report';
+import type { Report, ReportPart } from 'src/types/report';
 import type { Membership } from 'src/types/sharing';
 import { isIssueFields, isPhotoContent } from './entryShape';
 
@@ -18,10 +18,22 @@ export function isDraft(draft: IssueDraft): boolean {
   );
 }
 
+// `number` and `fileName` become path segments.
+function isReportPart(part: ReportPart | null): boolean {
+  return (
+    isString(part?.fileName) &&
+    /^[^/]+\.pdf$/.test(part.fileName) &&
+    [part.number, part.pageCount, part.byteCount].every(Number.isInteger)
+  );
+}
+
 export function isReport(report: Report): boolean {
   return (
-    [report.groupId, report.projectId].every(isString) &&
-    Number.isFinite(report.createdAt)
+    [report.groupId, report.projectId, report.filter?.kind].every(isString) &&
+    [report.title, report.projectName, report.scopeLabel].every(isString) &&
+    [report.createdAt, report.issueCount].every(Number.isFinite) &&
+    Array.isArray(report.parts) &&
+    report.parts.every(isReportPart)
   );
 }
 

@@ -15,7 +15,6 @@ import {
   addProject,
   CENTER_CIRCLE,
 } from 'dev/sampleData/builders';
-import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
 import { createBackupService } from 'src/services/backup/backupService';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import {
@@ -24,6 +23,7 @@ import {
 } from 'src/services/serviceContext';
 import type { Workspace } from 'src/store/workspace';
 import type { PhotoContent, RecordEntry, BaseRecord } from 'src/types/records';
+import { activateAccount } from './memberships';
 import {
   copyBackupSet,
   getDocumentPath,
@@ -52,12 +52,8 @@ export function launchDevice({
 
 export type BackupDevice = ReturnType<typeof launchDevice>;
 
-/** Caches an account and opens its workspace, with no server. */
 export function signInAsPremium(context: ServiceContext, userId = USER_ID) {
-  const account = { userId, email: 'site@example.com', isEmailVerified: true };
-  context.stores.session.update({ account });
-  context.stores.workspaces.openWorkspace(userId);
-  setCachedPremium(context, true);
+  activateAccount(context, { userId });
 }
 
 export function writeTestFile(path: string, content: string | Buffer = 'data') {

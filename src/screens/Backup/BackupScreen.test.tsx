@@ -31,13 +31,16 @@ it("tells a free user that their work is left out of the phone's backups", async
 it.each([
   ['ios', 'Full size', 'Check that iCloud Backup is on'],
   ['android', 'Reduced copies', 'Check that Google backup is on'],
-] as const)('describes the backup on %s', async (platform, coverageText, checkText) => {
-  await openBackupScreen(await createDevice({ platform }));
+] as const)(
+  'describes the backup on %s',
+  async (platform, coverageText, checkText) => {
+    await openBackupScreen(await createDevice({ platform }));
 
-  expect(await screen.findByText(/^Prepared /)).toBeVisible();
-  expect(screen.getByText(coverageText)).toBeVisible();
-  expect(screen.getByText(checkText)).toBeVisible();
-});
+    expect(await screen.findByText(/^Prepared /)).toBeVisible();
+    expect(screen.getByText(coverageText)).toBeVisible();
+    expect(screen.getByText(checkText)).toBeVisible();
+  },
+);
 
 it('shows a paused backup, without originals, after a lapse', async () => {
   const device = await createDevice({ platform: 'ios' });

@@ -28,7 +28,7 @@ const ROWS: (ListRowProps & { source: PhotoSource })[] = [
     icon: 'triangle-exclamation',
     iconColor: 'warning',
     title: 'Not covered',
-    subtitle: 'Safe once they have synced to your account',
+    subtitle: 'At risk until they have synced',
   },
 ];
 

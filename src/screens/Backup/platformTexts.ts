@@ -11,7 +11,7 @@ export const PLATFORM_TEXTS: Record<PlatformName, PlatformTexts> = {
   ios: {
     serviceName: 'iCloud Backup',
     steps: [
-      'Open the Settings app and tap your name.',
+      "In your device's Settings, tap your name at the top.",
       'Tap iCloud, then iCloud Backup, and turn it on.',
       'Tap this device and check that Snagging Audit is on.',
     ],
@@ -20,8 +20,8 @@ export const PLATFORM_TEXTS: Record<PlatformName, PlatformTexts> = {
   android: {
     serviceName: 'Google backup',
     steps: [
-      'Open the Settings app and tap Google.',
-      'Tap All services, then Backup.',
+      "In your device's Settings, tap Google, then All services.",
+      'Tap Backup.',
       'Turn on backup for apps and other device data.',
     ],
     photoBenefit: 'Reduced copies of your latest photos, with their marks',

@@ -23,7 +23,9 @@ it('drops the warning when the user returns after freeing space', async () => {
   await screen.findByText('Storage is full');
   device.adapters.files.getFreeByteCount = async () => 5e9;
 
-  await act(async () => device.controls.setState({ isDiskFull: false, isForeground: true }));
+  await act(async () =>
+    device.controls.setState({ isDiskFull: false, isForeground: true }),
+  );
 
   expect(screen.queryByText('Storage is full')).toBeNull();
 });

@@ -25,7 +25,7 @@ export function RestoreFailureScreen({
           icon={isNewerFormat ? 'circle-arrow-up' : 'triangle-exclamation'}
           tone={isNewerFormat ? 'info' : 'warning'}
           title={isNewerFormat ? 'Update needed' : 'The restore did not finish'}
-          message={`${getUserMessage(error)} Your backup has not been changed.`}
+          message={`${getUserMessage(error)} The backup stays as it is.`}
         >
           {!isNewerFormat && (
             <Button label="Try again" icon="rotate-right" onPress={onRetry} />

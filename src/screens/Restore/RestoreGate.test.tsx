@@ -50,7 +50,9 @@ it('tells the signed-in user which photos are reduced', async () => {
   await renderApp(device);
 
   expect(await screen.findByText('Your work is back')).toBeVisible();
-  expect(screen.getByText('1 photo came back at a reduced size.')).toBeVisible();
+  expect(
+    screen.getByText('1 photo came back at a reduced size.'),
+  ).toBeVisible();
 });
 
 it('hides the summary once it is dismissed', async () => {
@@ -77,7 +79,11 @@ it('finishes a restore on a retry after space is freed', async () => {
 
 it('lets the user postpone a backup that needs a newer app', async () => {
   const device = await createNewPhone();
-  replaceInFile(getSnapshotFilePath(device, 1), '"formatVersion":1', '"formatVersion":2');
+  replaceInFile(
+    getSnapshotFilePath(device, 1),
+    '"formatVersion":1',
+    '"formatVersion":2',
+  );
   await renderApp(device);
   await screen.findByText('Update needed');
 

@@ -15,7 +15,7 @@ export function RestoreProgressScreen({
       <ScrollContent>
         <EmptyState
           title="Restoring your work"
-          message="Your projects, issues and photos are coming back from your backup. This needs no signal."
+          message="Your projects, issues and photos are coming back from your backup."
         >
           <ProgressBar label="Restore progress" percent={percent} />
           <Typography variant="label" color="mutedForeground" aria-hidden>

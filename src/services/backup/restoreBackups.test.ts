@@ -18,6 +18,7 @@ import {
   writeTestFile,
   type BackupDevice,
 } from 'test/support/backupDevice';
+import { convertToSharedGroup } from 'test/support/memberships';
 import { readBackupSet } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
 
@@ -210,26 +211,8 @@ it('keeps a setting that was changed before a postponed restore', async () => {
 
 it('restores the role in a shared group', async () => {
   const source = await createPremiumDevice();
-  const { records, memberships } = openWorkspace(source);
   const { groupId } = source.project;
-  const entry = records.tables.groups.getEntry(groupId)!;
-  records.writeEntry('groups', {
-    ...entry,
-    record: { ...entry.record, ownerId: 'owner' },
-  });
-  memberships.setItem({
-    id: `${groupId}_${USER_ID}`,
-    groupId,
-    groupName: 'Block A',
-    groupOwnerId: 'owner',
-    groupOwnerEmail: 'owner@example.com',
-    userId: USER_ID,
-    inviteEmail: 'site@example.com',
-    role: 'editor',
-    status: 'accepted',
-    createdAt: 0,
-    updatedAt: 0,
-  });
+  convertToSharedGroup(source, groupId, 'editor');
   await runSession(source);
 
   const target = await restoreToNewDevice(source);

@@ -1,6 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { getDefaultSettings } from 'src/domain/defaultSettings';
 import { getChangedFields } from 'src/domain/editing';
+import { getLogoPath } from 'src/services/report/reportPaths';
 import type { Workspace } from 'src/store/workspace';
 import type { BackupContext } from './backupContext';
 import {
@@ -72,7 +73,7 @@ async function restoreSettings(
     ...getChangedFields(defaults, stores.settings.getState()),
   };
   if (settings.logoUri) {
-    const logoPath = `${files.documentDirectory}/${settings.logoUri}`;
+    const logoPath = getLogoPath(files, settings.logoUri);
     const copyPath = getLogoCopyPath(listing.directory, settings.logoUri);
     await copyFileOnce(files, copyPath, logoPath);
     settings.logoUri = (await files.exists(logoPath)) ? settings.logoUri : null;

@@ -1,4 +1,5 @@
 import { isPlainObject } from 'es-toolkit';
+import { getDefaultSettings } from 'src/domain/defaultSettings';
 import { isEntry, isOptionalText } from 'src/domain/entryShape';
 import { AppError } from 'src/domain/errors';
 import { COLLECTION_NAMES } from 'src/domain/fieldGroups';
@@ -65,7 +66,7 @@ function parseHeader(line: string): SnapshotHeader | null {
     ) &&
     [header.accountEmail, header.lastProjectId].every(isOptionalText) &&
     isPlainObject(header.settings) &&
-    isSettings(header.settings);
+    isSettings({ ...getDefaultSettings(''), ...header.settings });
   return isValid ? header : null;
 }
 

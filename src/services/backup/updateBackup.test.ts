@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, truncateSync } from 'node:fs';
 import { range } from 'es-toolkit';
 import { addProject } from 'dev/sampleData/builders';
-import { COLLECTION_NAMES } from 'src/domain/fieldGroups';
 import { listGroups } from 'src/store/queries';
 import {
   DAY_MS,
@@ -16,6 +15,7 @@ import {
   type BackupDevice,
 } from 'test/support/backupDevice';
 import { addBulkIssues } from 'test/support/bulkIssues';
+import { markAllSynced } from 'test/support/memberships';
 import { listBackupSet, measureBackupSet } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
 
@@ -55,15 +55,6 @@ function addLargeGroup(device: BackupDevice, name: string) {
     photoCount: 0,
     description: '壁'.repeat(5000),
   });
-}
-
-function markAllSynced({ stores }: BackupDevice) {
-  const { records } = stores.workspaces.getActive();
-  for (const collection of COLLECTION_NAMES) {
-    for (const entry of records.tables[collection].listEntries()) {
-      records.writeEntry(collection, { ...entry, syncState: 'synced' });
-    }
-  }
 }
 
 function listCopiedIds(device: BackupDevice) {

@@ -94,7 +94,6 @@ export function createCleanup(
       if (!isDue()) {
         return;
       }
-      state.update({ lastRunAt: clock.now() });
       await removeTemporaryFiles(context.adapters);
       const unreferencedSince = {};
       for (const workspace of workspaces) {
@@ -104,7 +103,7 @@ export function createCleanup(
           await removeUnreferencedFiles(workspace),
         );
       }
-      state.update({ unreferencedSince });
+      state.update({ lastRunAt: clock.now(), unreferencedSince });
     },
   };
 }
