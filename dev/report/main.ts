@@ -1,5 +1,5 @@
-import { AppError } from 'src/domain/errors';
 import { createChromiumPdf } from 'dev/standIns/chromiumPdf';
+import { AppError } from 'src/domain/errors';
 import { formatByteCount, formatCount } from 'src/domain/text';
 import { readFixture } from './fixture';
 import { getOutputName, writeFixtureReport } from './writeFixtureReport';
@@ -31,9 +31,6 @@ async function main(args: string[]): Promise<void> {
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {
-  if (error instanceof AppError) {
-    console.error(error.userMessage);
-  }
-  console.error(error.message);
+  console.error(error instanceof AppError ? error.userMessage : error.message);
   process.exitCode = 1;
 });

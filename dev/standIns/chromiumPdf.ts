@@ -17,6 +17,11 @@ export interface ChromiumPdf {
   close(): Promise<void>;
 }
 
+/** Relies on Chromium leaving its page objects uncompressed. */
+export function countPdfPages(pdf: Buffer): number {
+  return pdf.toString('latin1').split(/\/Type \/Page\b/).length - 1;
+}
+
 /** Launches Chromium on the first conversion. Several devices can share it. */
 export function createChromiumPdf(): ChromiumPdf {
   let browser: Promise<Browser> | undefined;
@@ -36,9 +41,7 @@ export function createChromiumPdf(): ChromiumPdf {
           format: paperSize,
           printBackground: true,
         });
-        const pageCount =
-          pdf.toString('latin1').split(/\/Type \/Page\b/).length - 1;
-        return { path, pageCount };
+        return { path, pageCount: countPdfPages(pdf) };
       } finally {
         await page.close();
         await fs.rm(htmlPath, { force: true });

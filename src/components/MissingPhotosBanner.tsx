@@ -16,7 +16,8 @@ export function MissingPhotosBanner({
     <Banner
       tone="warning"
       icon="image"
-      message={`A placeholder stands in for ${photos} not on this device.`}
+      title={`${photos} not on this device`}
+      message="A placeholder is shown instead."
       action={{ label: 'Refresh', onPress: onRetry }}
     />
   );

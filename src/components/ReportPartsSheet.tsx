@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { describeIssueRange, describeSize } from 'src/domain/reportLabels';
 import type { ReportSender } from 'src/hooks/useReportSender';
+import { Badge } from './Badge';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
@@ -11,7 +12,7 @@ import { Typography } from './Typography';
 const ACTION_TEXTS = {
   share: {
     title: 'Share in parts',
-    advice: 'Send each part in its own e-mail.',
+    advice: 'Send each part separately.',
     icon: 'arrow-up-from-bracket',
   },
   print: {
@@ -23,7 +24,7 @@ const ACTION_TEXTS = {
 
 /** Open while `sender` has a request for a split report. */
 export function ReportPartsSheet({
-  sender: { splitRequest, sendParts, clearSplitRequest },
+  sender: { splitRequest, sharedParts, sendParts, clearSplitRequest },
 }: {
   sender: ReportSender;
 }): ReactElement | null {
@@ -45,6 +46,11 @@ export function ReportPartsSheet({
             leading={<IconTile icon={icon} />}
             title={`Part ${part.number} · ${describeIssueRange(part)}`}
             subtitle={describeSize([part])}
+            trailing={
+              sharedParts.includes(part) && (
+                <Badge label="Shared" icon="check" tone="primary" />
+              )
+            }
             hasChevron
             onPress={() => sendParts(splitRequest, [part])}
           />

@@ -16,6 +16,8 @@ export interface ReportSender {
   activeRequest: SendRequest | null;
   /** The request for a split report, whose parts the user is choosing. */
   splitRequest: SendRequest | null;
+  /** The parts that were shared from this screen. */
+  sharedParts: ReportPart[];
   /** Sends a report of one part at once; otherwise sets `splitRequest`. */
   sendReport(request: SendRequest): void;
   sendParts(request: SendRequest, parts: ReportPart[]): Promise<void>;
@@ -27,6 +29,7 @@ export function useReportSender(onMissingFile?: () => void): ReportSender {
   const { reports } = useServices();
   const [activeRequest, setActiveRequest] = useState<SendRequest | null>(null);
   const [splitRequest, setSplitRequest] = useState<SendRequest | null>(null);
+  const [sharedParts, setSharedParts] = useState<ReportPart[]>([]);
 
   async function sendParts(
     request: SendRequest,
@@ -37,12 +40,15 @@ export function useReportSender(onMissingFile?: () => void): ReportSender {
     }
     setActiveRequest(request);
     try {
-      await (request.action === 'share'
-        ? reports.shareReport(request.report, parts)
-        : reports.printReport(request.report, parts[0]));
+      if (request.action === 'print') {
+        await reports.printReport(request.report, parts[0]);
+      } else if (await reports.shareReport(request.report, parts)) {
+        setSharedParts(earlierParts => [...earlierParts, ...parts]);
+      }
     } catch (error) {
       showError(error);
       if (hasErrorCode(error, 'report_missing')) {
+        setSplitRequest(null);
         onMissingFile?.();
       }
     } finally {
@@ -53,6 +59,7 @@ export function useReportSender(onMissingFile?: () => void): ReportSender {
   return {
     activeRequest,
     splitRequest,
+    sharedParts,
     sendParts,
     sendReport(request) {
       if (request.report.parts.length > 1) {

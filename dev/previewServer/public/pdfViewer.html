@@ -24,7 +24,10 @@
 
       GlobalWorkerOptions.workerSrc = '/pdfjs/pdf.worker.min.mjs';
       const fileUrl = new URLSearchParams(location.search).get('file');
-      const pdf = await getDocument(fileUrl).promise;
+      const pdf = await getDocument(fileUrl).promise.catch(error => {
+        parent.postMessage({ pdfError: error.message }, location.origin);
+        throw error;
+      });
 
       function observeVisibility(element, rootMargin, onVisible) {
         new IntersectionObserver(
@@ -36,7 +39,9 @@
 
       for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
         const page = await pdf.getPage(pageNumber);
-        const viewport = page.getViewport({ scale: 1.6 });
+        // A canvas of twice the displayed width scales down without aliasing.
+        const scale = (2 * innerWidth) / page.getViewport({ scale: 1 }).width;
+        const viewport = page.getViewport({ scale });
         const canvas = document.createElement('canvas');
         canvas.width = viewport.width;
         canvas.height = viewport.height;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from 'src/components/Icon';
 import { RoundButton } from 'src/components/RoundButton';
@@ -19,15 +19,22 @@ export function ExportCsvButton({
   const { reports } = useServices();
   const isPremium = useIsPremium();
   const { runWithPremium } = usePremiumGate();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportCsv(): Promise<void> {
+    setIsExporting(true);
+    await reports.exportCsv(content).catch(showError);
+    setIsExporting(false);
+  }
+
   return (
     <View>
       <RoundButton
         icon="file-csv"
         label="Export CSV"
+        isDisabled={isExporting}
         onPress={() =>
-          runWithPremium({ kind: 'csv', groupId: content.groupId }, () =>
-            reports.exportCsv(content).catch(showError),
-          )
+          runWithPremium({ kind: 'csv', groupId: content.groupId }, exportCsv)
         }
       />
       {!isPremium && (

@@ -77,7 +77,7 @@ function PreviewStatus({
       <EmptyState
         icon="file-pdf"
         title="Making your report"
-        message={`Laying out ${issues}. This works without a signal.`}
+        message={`Laying out ${issues}. No signal needed.`}
       >
         <ReportProgress percent={state.percent} onCancel={cancel} />
       </EmptyState>

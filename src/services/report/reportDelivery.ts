@@ -15,7 +15,8 @@ import { getPartPath, getSentReportDirectory } from './reportPaths';
 export interface ReportDelivery {
   getPreviewPath(report: Report, part: ReportPart): string;
   getSentPath(report: Report, part: ReportPart): string;
-  shareReport(report: Report, parts: ReportPart[]): Promise<void>;
+  /** Resolves to false when the user closes the share sheet. */
+  shareReport(report: Report, parts: ReportPart[]): Promise<boolean>;
   printReport(report: Report, part: ReportPart): Promise<void>;
   /** Removes the preview's files. A sent copy stays. */
   discardPreview(report: Report): void;
@@ -94,7 +95,7 @@ export function createReportDelivery(
     report: Report,
     parts: ReportPart[],
     deliver: (paths: string[]) => Promise<boolean>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const wasSent = report.id in getActive().reports.getState();
     let isDelivered = false;
     try {
@@ -107,6 +108,7 @@ export function createReportDelivery(
         await copyPdf(getSentPath(report, part), paths[index]);
       }
       isDelivered = await deliver(paths);
+      return isDelivered;
     } finally {
       if (!wasSent && !isDelivered) {
         await deleteSentReport(report.id);
@@ -128,11 +130,12 @@ export function createReportDelivery(
         });
         return outcome === 'shared';
       }),
-    printReport: (report, part) =>
-      sendReport(report, [part], async ([path]) => {
+    async printReport(report, part) {
+      await sendReport(report, [part], async ([path]) => {
         await printer.printPdf(path, part.fileName.replace(/\.pdf$/, ''));
         return true;
-      }),
+      });
+    },
     discardPreview: ({ id }) =>
       runInBackground(`discardPreview reportId=${id}`, () =>
         fileQueue.add(() => files.removePath(cache.getPreviewDirectory(id))),

@@ -2,14 +2,24 @@ import { expect } from '@playwright/test';
 import { range } from 'es-toolkit';
 import type { PreviewApp } from './previewApp';
 
-export async function waitForPreview(app: PreviewApp) {
-  const firstPage = app.page
+/** Resolves to the canvas of the page once the viewer has drawn it. */
+export async function waitForPreview(app: PreviewApp, pageNumber = 1) {
+  const canvas = app.page
     .getByTitle('PDF preview')
     .filter({ visible: true })
     .contentFrame()
-    .locator('canvas[data-rendered]')
-    .first();
-  await firstPage.waitFor({ timeout: 120_000 });
+    .locator(`canvas:nth-of-type(${pageNumber})[data-rendered]`);
+  await canvas.waitFor({ timeout: 120_000 });
+  return canvas;
+}
+
+/** Returns a page of the previewed PDF as a PNG. */
+export async function readPreviewPage(app: PreviewApp, pageNumber: number) {
+  const canvas = await waitForPreview(app, pageNumber);
+  const dataUri = await canvas.evaluate((element: HTMLCanvasElement) =>
+    element.toDataURL(),
+  );
+  return Buffer.from(dataUri.split(',')[1], 'base64');
 }
 
 /** Waits for the share sheet to open, and returns what it received. */

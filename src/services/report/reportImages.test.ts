@@ -1,0 +1,67 @@
+import fs from 'node:fs/promises';
+import { addPhoto, CENTER_CIRCLE } from 'dev/sampleData/builders';
+import { buildMarkupSvg } from 'src/domain/markup/markupSvg';
+import { getOriginalPath } from 'src/services/photos/photoPaths';
+import { createReportContext } from 'test/support/reportSupport';
+import type { TestDeviceOptions } from 'test/support/testDevice';
+
+async function createContextWithPhoto(options?: TestDeviceOptions) {
+  const context = createReportContext(options);
+  const photo = await addPhoto(context, context.addIssue().id, {
+    markup: CENTER_CIRCLE,
+  });
+  const originalPath = getOriginalPath(context.workspace, photo.id);
+  return { ...context, photo, originalPath };
+}
+
+it.each([
+  ['ios', '<img src="data:image/jpeg;base64,/9j/'],
+  ['android', '<img src="file:///'],
+] as const)('embeds photos on %s as %s', async (platform, expectedHtml) => {
+  const { buildHtml } = await createContextWithPhoto({ platform });
+
+  expect(await buildHtml()).toContain(expectedHtml);
+});
+
+it('reuses the copy that was prepared after capture', async () => {
+  const { adapters, photos, workspace, photo, buildReport } =
+    await createContextWithPhoto();
+  photos.prepareImages(workspace, photo.id);
+  await photos.waitForPreparedImages();
+  const resizeImage = jest.spyOn(adapters.imageResizer, 'resizeImage');
+
+  await buildReport();
+
+  expect(resizeImage).not.toHaveBeenCalled();
+});
+
+it('shows a labelled placeholder for a missing photo', async () => {
+  const { originalPath, buildPageTexts } = await createContextWithPhoto();
+  await fs.rm(originalPath);
+
+  const pages = await buildPageTexts();
+
+  expect(pages[1]).toContain('Photo not available');
+});
+
+it('counts a damaged photo as missing', async () => {
+  const { originalPath, buildReport } = await createContextWithPhoto();
+  await fs.writeFile(originalPath, 'not a JPEG');
+
+  expect(await buildReport()).toMatchObject({ missingPhotoCount: 1 });
+});
+
+it('draws the marks over the photo when flattening fails', async () => {
+  const { photo, buildHtml } = await createContextWithPhoto({
+    isFlattenFailing: true,
+  });
+
+  expect(await buildHtml()).toContain(buildMarkupSvg(photo.markup, photo));
+});
+
+it('fails instead of leaving a photo out when the disk is full', async () => {
+  const { controls, buildReport } = await createContextWithPhoto();
+  controls.setState({ isDiskFull: true });
+
+  await expect(buildReport()).rejects.toMatchObject({ code: 'storage_full' });
+});
