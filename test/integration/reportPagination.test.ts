@@ -5,6 +5,8 @@ import { chromium, type Browser, type Page } from 'playwright-core';
 import { findChromiumPath } from 'dev/chromium';
 import { addAssignee } from 'dev/sampleData/builders';
 import { countPdfPages } from 'dev/standIns/chromiumPdf';
+import { companySchema, reportTextsSchema } from 'src/domain/reportSchemas';
+import { parseInput } from 'src/domain/schemas';
 import { renderReportHtml } from 'src/services/report/layout/reportHtml';
 import type { ReportImages } from 'src/services/report/layout/reportPartInput';
 import type { Size } from 'src/types/common';
@@ -54,7 +56,11 @@ function renderSample({ groupName, project, issues, options }: ReportSample) {
       }
     }
   }
-  const content = context.collectContent(options);
+  const content = context.collectContent({
+    ...options,
+    ...parseInput(reportTextsSchema, options),
+    ...parseInput(companySchema, options),
+  });
   const input = { content, images, issues: content.issues };
   return {
     ...input,

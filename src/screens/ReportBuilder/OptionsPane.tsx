@@ -39,7 +39,6 @@ export function OptionsPane({ form, options }: OptionsPaneProps): ReactElement {
             label: 'Prepared by',
             placeholder: 'Your name or team',
             autoCapitalize: 'words',
-            onChangeText: form.setPreparedBy,
           },
         ]}
         onSubmit={() => form.texts.setFocus('summary')}

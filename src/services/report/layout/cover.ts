@@ -6,7 +6,7 @@ import {
   describePart,
   describeScope,
 } from 'src/domain/reportLabels';
-import { formatCount, joinDetails } from 'src/domain/text';
+import { formatCount } from 'src/domain/text';
 import type { LocalDate, Size } from 'src/types/common';
 import type { ReportContent } from 'src/types/report';
 import {
@@ -22,6 +22,7 @@ import {
 } from './blocks';
 import { createBreakdownSection, createCountTiles } from './coverCounts';
 import { createFieldRow } from './fields';
+import { joinIsolated } from './joinIsolated';
 import { measureText } from './measureText';
 import type { Section } from './paginate';
 import type { ReportPartInput } from './reportPartInput';
@@ -78,7 +79,7 @@ function createTitles(
   width: number,
 ): Block {
   const isNameShort = measureText(project.name, 'display') <= width;
-  const site = joinDetails([groupName, project.siteAddress]);
+  const site = joinIsolated([groupName, project.siteAddress]);
   return stackBlocks([
     padBlock(createText(options.title, 'title', width, 'primary'), 0, 4),
     createText(project.name, isNameShort ? 'display' : 'headline', width),

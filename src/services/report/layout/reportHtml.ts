@@ -15,6 +15,7 @@ import {
 import { createCoverSections, formatReportDate } from './cover';
 import { createIndexSection } from './indexSection';
 import { createIssueSection } from './issueSection';
+import { joinIsolated } from './joinIsolated';
 import { paginateSections, type Pagination, type Section } from './paginate';
 import type { ReportPartInput } from './reportPartInput';
 import { createSignOffSection } from './signOffSection';
@@ -40,7 +41,7 @@ function createFooterText(
   { content, partNumber, partCount }: ReportPartInput,
   width: number,
 ): Block {
-  const text = joinDetails([
+  const text = joinIsolated([
     content.options.companyName,
     content.project.name,
     formatReportDate(content.date),

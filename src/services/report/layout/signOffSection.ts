@@ -5,7 +5,7 @@ import {
   SIGNATURE_STROKE_WIDTH,
   SIGNATURE_VIEW_BOX,
 } from 'src/domain/signature';
-import { formatCount, joinDetails } from 'src/domain/text';
+import { formatCount } from 'src/domain/text';
 import type { ReportContent, Signature } from 'src/types/report';
 import {
   createRow,
@@ -18,6 +18,7 @@ import {
 } from './blocks';
 import { formatReportDate } from './cover';
 import { createFieldRow } from './fields';
+import { joinIsolated } from './joinIsolated';
 import type { Section } from './paginate';
 
 const SIGNATURE_SCALE = 0.8;
@@ -42,7 +43,7 @@ export function createSignOffSection(
   width: number,
 ): Section {
   const { title, preparedBy } = options;
-  const subject = joinDetails([
+  const subject = joinIsolated([
     title,
     project.name,
     `${formatCount(counts.total, 'issue')}, ${counts.complete} complete`,
