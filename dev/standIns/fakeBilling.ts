@@ -21,12 +21,8 @@ function toFirestoreValue(value: unknown): object {
 }
 
 /** The emulator gives the bearer token `owner` the rights of the Admin SDK. */
-async function writePurchaseAsAdmin(
-  client: FirebaseClient,
-  purchase: PurchaseDocument,
-): Promise<void> {
-  const host = client.auth.emulatorConfig?.host;
-  const address = getEmulatorAddress('firestore', host);
+async function writePurchaseAsAdmin(purchase: PurchaseDocument): Promise<void> {
+  const address = getEmulatorAddress('firestore');
   const path = getFakePurchasePath(purchase.userId);
   const response = await fetch(
     `http://${address}/v1/projects/${PROJECT_ID}/databases/(default)/documents/${path}`,
@@ -56,7 +52,7 @@ export function createEmulatorBilling(
         const userId = client.auth.currentUser!.uid;
         const purchase = createFakePurchase(userId, state, planId);
         const entitlement = computeEntitlement([purchase]);
-        await writePurchaseAsAdmin(client, purchase);
+        await writePurchaseAsAdmin(purchase);
         await waitForEntitlement(client, entitlement);
         return entitlement;
       },
