@@ -1,0 +1,67 @@
+import { hasErrorCode } from 'src/domain/errors';
+import type { Session } from 'src/store/session';
+import type { Workspace } from 'src/store/workspace';
+import type { SyncPhase, SyncStatus } from 'src/types/sync';
+import type { SyncActivity } from './syncSession';
+import { listUnsentEntries } from './unsentEntries';
+
+export type UnsentCounts = Pick<SyncStatus, 'waitingCount' | 'refusedCount'>;
+
+interface SyncConditions extends SyncActivity, UnsentCounts {
+  isPremium: boolean;
+  isConnected: boolean;
+}
+
+export function countUnsentEntries(workspace: Workspace): UnsentCounts {
+  const entries = listUnsentEntries(workspace);
+  const refusedCount = entries.filter(
+    ({ entry }) => entry.syncState === 'failed',
+  ).length;
+  return { waitingCount: entries.length - refusedCount, refusedCount };
+}
+
+function getPhase(conditions: SyncConditions): SyncPhase {
+  const { error } = conditions;
+  if (!conditions.isPremium || hasErrorCode(error, 'premium_required')) {
+    return 'paused';
+  }
+  if (!conditions.isConnected || hasErrorCode(error, 'unreachable')) {
+    return 'offline';
+  }
+  if (error) {
+    return 'failed';
+  }
+  if (conditions.isRunning) {
+    return 'syncing';
+  }
+  if (conditions.refusedCount > 0) {
+    return 'failed';
+  }
+  return conditions.waitingCount > 0 ? 'waiting' : 'upToDate';
+}
+
+export function getSessionStatus(conditions: SyncConditions): SyncStatus {
+  const { waitingCount, refusedCount, sentCount, receivedCount, lastSyncAt } =
+    conditions;
+  return {
+    phase: getPhase(conditions),
+    waitingCount,
+    refusedCount,
+    sentCount,
+    receivedCount,
+    lastSyncAt,
+  };
+}
+
+/** The status while the local workspace, which never syncs, is active. */
+export function getLocalStatus({ entitlement }: Session): SyncStatus {
+  const hasLapsed = !entitlement.premium && entitlement.expiresAt !== null;
+  return {
+    phase: hasLapsed ? 'paused' : 'off',
+    waitingCount: 0,
+    refusedCount: 0,
+    sentCount: 0,
+    receivedCount: 0,
+    lastSyncAt: null,
+  };
+}
