@@ -1,5 +1,67 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Badge } from 'src/components/Badge';
+import { ListRow } from 'src/components/ListRow';
+import { ProgressBar } from 'src/components/ProgressBar';
+import { Typography } from 'src/components/Typography';
+import { useSyncSummary } from 'src/components/useSyncSummary';
+import { useTheme } from 'src/theme/theme';
+import { SPACING } from 'src/theme/tokens';
+import type { SyncPhase } from 'src/types/sync';
+import { RefusedChangesBanner } from './RefusedChangesBanner';
 
-export function SyncRow(): ReactNode {
-  return null;
+const ACTION_LABELS: Partial<Record<SyncPhase, string>> = {
+  upToDate: 'Sync now',
+  waiting: 'Sync now',
+  offline: 'Retry',
+  failed: 'Retry',
+};
+
+export function SyncRow(): ReactElement {
+  const { phase, icon, iconColor, text, percent, refusedCount, requestSync } =
+    useSyncSummary();
+  const { colors } = useTheme();
+  const actionLabel = ACTION_LABELS[phase];
+  return (
+    <View>
+      <ListRow
+        title="Sync"
+        subtitle={text}
+        icon={phase === 'upToDate' ? 'arrows-rotate' : icon}
+        iconColor={iconColor}
+        hasChevron={phase === 'off' || phase === 'paused'}
+        accessibilityLabel={actionLabel && `Sync, ${text}, ${actionLabel}`}
+        onPress={requestSync}
+        trailing={
+          <>
+            {phase === 'off' && (
+              <Badge label="Premium" icon="crown" tone="primary" />
+            )}
+            {phase === 'syncing' && percent === null && (
+              <ActivityIndicator aria-hidden color={colors.primary} />
+            )}
+            {actionLabel && (
+              <Typography variant="strong" color="primary">
+                {actionLabel}
+              </Typography>
+            )}
+          </>
+        }
+      />
+      {percent !== null && (
+        <View style={styles.detail}>
+          <ProgressBar label="Sync progress" percent={percent} />
+        </View>
+      )}
+      {refusedCount > 0 && phase !== 'paused' && (
+        <View style={styles.detail}>
+          <RefusedChangesBanner refusedCount={refusedCount} />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  detail: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+});

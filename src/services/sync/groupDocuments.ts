@@ -3,6 +3,7 @@ import { hasErrorCode } from 'src/domain/errors';
 import { encodeDocument } from 'src/domain/sync/documents';
 import { purgeRecord } from 'src/services/purgeRecord';
 import type { Workspace } from 'src/store/workspace';
+import type { EntryOf } from 'src/types/records';
 import type { GroupDocument } from 'src/types/sync';
 import { sendRequest } from './sendRequest';
 import { assertPremiumOnServer } from './serverEntitlement';
@@ -98,27 +99,36 @@ export async function pushGroupDeletions(context: SyncContext): Promise<void> {
   }
 }
 
+async function pushGroup(
+  context: SyncContext,
+  entry: EntryOf<'groups'>,
+): Promise<void> {
+  const { workspace } = context;
+  const { id } = entry.record;
+  const sent: UnsentEntry = { collection: 'groups', id, groupId: id, entry };
+  // Premium both before and after a denial shows that no lapse caused it.
+  await assertPremiumOnServer(context);
+  try {
+    await sendRequest(context, gateway =>
+      gateway.writeGroup(encodeDocument('groups', entry)),
+    );
+    acknowledgeEntry(workspace, sent);
+  } catch (error) {
+    if (!hasErrorCode(error, 'permission_denied')) {
+      throw error;
+    }
+    await assertPremiumOnServer(context);
+    setSyncState(workspace, [sent], 'failed');
+  }
+}
+
 /** Sends new and renamed groups. Resolves to false when there were none. */
 export async function pushGroups(context: SyncContext): Promise<boolean> {
-  const { workspace } = context;
-  const entries = workspace.records.tables.groups
+  const entries = context.workspace.records.tables.groups
     .listEntries()
-    .filter(entry => entry.syncState === 'dirty' && !entry.record.deleted);
+    .filter(entry => entry.syncState !== 'synced' && !entry.record.deleted);
   for (const entry of entries) {
-    const { id } = entry.record;
-    const sent: UnsentEntry = { collection: 'groups', id, groupId: id, entry };
-    try {
-      await sendRequest(context, gateway =>
-        gateway.writeGroup(encodeDocument('groups', entry)),
-      );
-      acknowledgeEntry(workspace, sent);
-    } catch (error) {
-      if (!hasErrorCode(error, 'permission_denied')) {
-        throw error;
-      }
-      await assertPremiumOnServer(context);
-      setSyncState(workspace, [sent], 'failed');
-    }
+    await pushGroup(context, entry);
   }
   return entries.length > 0;
 }

@@ -1,0 +1,38 @@
+import type { TestAccount } from 'dev/accounts/testAccounts';
+import { adminFirestore } from 'dev/emulators/admin';
+import { createSyncGateway } from 'src/adapters/firebase/syncGateway';
+import { getMembershipId } from 'src/domain/sharing';
+import type { Membership } from 'src/types/sharing';
+import {
+  closeClients,
+  createSignedInClient,
+} from 'test/firebase/support/testClients';
+import { launchSyncDevice, type SyncDevice } from 'test/sync/syncDevice';
+
+const runningDevices: SyncDevice[] = [];
+
+/** Starts the sync service over the real gateway, and waits for its first sync. */
+export async function launchEmulatorDevice(account: TestAccount) {
+  const client = await createSignedInClient(account);
+  const device = launchSyncDevice(account.userId, createSyncGateway(client));
+  runningDevices.push(device);
+  await device.sync.syncNow();
+  return { ...device, client };
+}
+
+/** Pass it to `afterEach`. */
+export async function closeEmulatorDevices() {
+  runningDevices.splice(0).forEach(device => device.stop());
+  await closeClients();
+}
+
+export async function setMembership(
+  groupId: string,
+  { userId }: TestAccount,
+  fields: Pick<Membership, 'role' | 'status'>,
+) {
+  const id = getMembershipId(groupId, userId);
+  await adminFirestore
+    .doc(`memberships/${id}`)
+    .set({ id, groupId, userId, ...fields });
+}

@@ -1,0 +1,70 @@
+import { asyncNoop, memoize, noop } from 'es-toolkit';
+import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
+import { createLoggedStorage } from 'dev/standIns/loggedStorage';
+import {
+  createServiceContext,
+  type ServiceContext,
+} from 'src/services/serviceContext';
+import { createSyncService } from 'src/services/sync/syncService';
+import type { SyncGateway } from 'src/types/sync';
+import {
+  createTestDevice,
+  type TestDevice,
+  type TestDeviceOptions,
+} from 'test/support/testDevice';
+
+/** A device on which sync does no disk I/O, so fake timers drive all of it. */
+export function createMemoryDevice(options?: TestDeviceOptions): TestDevice {
+  const device = createTestDevice(options);
+  return {
+    ...device,
+    adapters: {
+      ...device.adapters,
+      openStorage: memoize((_storageId: string) =>
+        createLoggedStorage([], noop),
+      ),
+      files: { ...device.adapters.files, removePath: asyncNoop },
+    },
+  };
+}
+
+export function cacheSession(context: ServiceContext, userId: string) {
+  const account = {
+    userId,
+    email: `${userId}@example.com`,
+    isEmailVerified: true,
+  };
+  context.stores.session.update({ account });
+  setCachedPremium(context, true);
+  return context.stores.workspaces.openWorkspace(userId);
+}
+
+/**
+ * Starts the real sync service for a premium account. Passing a stopped device
+ * imitates a relaunch.
+ */
+export function launchSyncDevice(
+  userId: string,
+  syncGateway: SyncGateway,
+  { adapters, controls, rootDirectory }: TestDevice = createMemoryDevice(),
+) {
+  const context = createServiceContext({ ...adapters, syncGateway });
+  const workspace = cacheSession(context, userId);
+  const sync = createSyncService(context);
+  const noticeTexts: string[] = [];
+  context.stores.notices.subscribe(({ latest }) =>
+    noticeTexts.push(latest!.text),
+  );
+  return {
+    ...context,
+    controls,
+    rootDirectory,
+    workspace,
+    sync,
+    noticeTexts,
+    stop: sync.start(),
+    setOnline: (isOnline: boolean) => controls.setState({ isOnline }),
+  };
+}
+
+export type SyncDevice = ReturnType<typeof launchSyncDevice>;
