@@ -35,7 +35,7 @@ export function BackupScreen({
 
   return (
     <Screen>
-      <Header title="Automatic backup" onBack={navigation.goBack} />
+      <Header title="Backup" onBack={navigation.goBack} />
       <ScrollContent>
         <BackupSummaryCard status={status} coverage={coverage} />
         {isFreePlan ? (

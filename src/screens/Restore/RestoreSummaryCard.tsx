@@ -75,7 +75,7 @@ export function RestoreSummaryCard({
           </View>
         );
       })}
-      {children}
+      {children ? <View style={styles.action}>{children}</View> : null}
     </Card>
   );
 }
@@ -83,5 +83,6 @@ export function RestoreSummaryCard({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
+  action: { maxWidth: 380 },
   noteIcon: { width: 20, alignItems: 'center' },
 });
