@@ -18,6 +18,9 @@ function createOfflineProfile(): string {
   return directory;
 }
 
+// The emulator asks Secret Manager for any secret that this file lacks.
+writeFileSync('functions/.secret.local', 'APP_STORE_PRIVATE_KEY=unused\n');
+
 execFileSync('npm', ['run', 'bundle', '--silent', '--workspace', 'functions'], {
   stdio: 'inherit',
 });

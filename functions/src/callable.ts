@@ -8,6 +8,12 @@ import type { Schema } from 'yup';
 import { AppError } from 'src/domain/errors';
 import { parseInput } from 'src/domain/schemas';
 import type { Account } from 'src/types/account';
+import type { Timestamp } from 'src/types/common';
+
+export interface Caller extends Account {
+  /** When the user last entered their password. */
+  authenticatedAt: Timestamp;
+}
 
 /**
  * Defines a callable function that requires sign-in and validates its input.
@@ -15,7 +21,7 @@ import type { Account } from 'src/types/account';
  */
 export function defineCallable<Input, Output>(
   inputSchema: Schema<Input>,
-  handleRequest: (input: Input, caller: Account) => Promise<Output>,
+  handleRequest: (input: Input, caller: Caller) => Promise<Output>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Output>> {
   return onCall(options, async ({ auth, data }) => {
@@ -30,6 +36,7 @@ export function defineCallable<Input, Output>(
         userId: auth.uid,
         email: auth.token.email ?? '',
         isEmailVerified: auth.token.email_verified === true,
+        authenticatedAt: auth.token.auth_time * 1000,
       });
     } catch (error) {
       if (error instanceof AppError) {

@@ -13,6 +13,7 @@ import { DiscardDialog } from './DiscardDialog';
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
   submitLabel: string;
+  isDestructive?: boolean;
   form: UseFormReturn<Values>;
   /** The sheet closes on success. On failure it stays open and shows why. */
   onSubmit(values: Values): void | Promise<void>;
@@ -25,6 +26,7 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   title,
   submitLabel,
+  isDestructive,
   form,
   onSubmit,
   onClose,
@@ -56,6 +58,7 @@ export function FormSheet<Values extends FieldValues>({
             )}
             <Button
               label={submitLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
               isLoading={isSubmitting}
               onPress={submitForm}
             />

@@ -35,6 +35,6 @@ export function Typography({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-import type { LimitKind } from 'src/types/navigation';
+import type { LimitKind } from 'src/types/limits';
 
 /** Owned groups, projects across owned groups, and issues per project. */
 export const FREE_LIMITS: Record<LimitKind, number> = {

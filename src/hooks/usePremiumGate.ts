@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { isPremium } from 'src/store/createStores';
 import { isLimitReached, type LimitScope } from 'src/store/freeLimits';
 import { getGroup } from 'src/store/queries';
 import type { PaywallReason, PremiumFeature } from 'src/types/navigation';
-import { useAppNavigation } from './useAppNavigation';
+import { useAppNavigation, type AppNavigation } from './useAppNavigation';
 import { useServices } from './useServices';
 
 export interface PremiumGate {
@@ -16,6 +16,13 @@ export interface PremiumGate {
   ): void;
 }
 
+// Keyed by screen, because the component that asked unmounts while its group
+// moves to the account's workspace.
+const interruptedActions = new WeakMap<
+  AppNavigation,
+  { groupId?: string; action(): void }
+>();
+
 /**
  * Runs an action at once when the plan allows it. Otherwise it opens the
  * paywall, and runs the action when the user returns with premium.
@@ -23,19 +30,18 @@ export interface PremiumGate {
 export function usePremiumGate(): PremiumGate {
   const { stores } = useServices();
   const navigation = useAppNavigation();
-  const interrupted = useRef<{ groupId?: string; action(): void }>(null);
 
   useFocusEffect(
     useCallback(() => {
-      const { groupId, action } = interrupted.current ?? {};
-      interrupted.current = null;
+      const { groupId, action } = interruptedActions.get(navigation) ?? {};
+      interruptedActions.delete(navigation);
       // A purchase can activate a workspace into which the group was not moved.
       const isGroupVisible =
         !groupId || getGroup(stores.workspaces.getActive(), groupId);
       if (isPremium(stores) && isGroupVisible) {
         action?.();
       }
-    }, [stores]),
+    }, [navigation, stores]),
   );
 
   function runUnlessBlocked(
@@ -44,7 +50,7 @@ export function usePremiumGate(): PremiumGate {
     action: () => void,
   ): void {
     if (isBlocked) {
-      interrupted.current = { groupId: scope.groupId, action };
+      interruptedActions.set(navigation, { groupId: scope.groupId, action });
       navigation.navigate('Paywall', { reason: scope.kind });
     } else {
       action();

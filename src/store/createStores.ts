@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { toLocalDate } from 'src/domain/dates';
 import { getDefaultSettings } from 'src/domain/defaultSettings';
+import { isSettings } from 'src/domain/settingsShape';
 import type { LocalDate, Timestamp } from 'src/types/common';
 import type { Clock, DeviceAdapters } from 'src/types/device';
 import type { Settings } from 'src/types/settings';
@@ -52,7 +53,12 @@ export function createStores(adapters: DeviceAdapters): Stores {
     SIGNED_OUT_SESSION,
   );
   return {
-    settings: createStoredValue(settingsStorage, 'settings', defaultSettings),
+    settings: createStoredValue(
+      settingsStorage,
+      'settings',
+      defaultSettings,
+      isSettings,
+    ),
     session,
     workspaces: createWorkspaceRegistry(adapters, settingsStorage, session),
     time: createStore(() => readTime(adapters.clock)),

@@ -1,6 +1,6 @@
 import { AppError } from 'src/domain/errors';
 import { FREE_LIMITS } from 'src/domain/limits';
-import type { LimitKind } from 'src/types/navigation';
+import type { LimitKind } from 'src/types/limits';
 import { isPremium, type Stores } from './createStores';
 import { getRole, listIssues, listOwnedGroups, listProjects } from './queries';
 import type { Workspace } from './workspace';

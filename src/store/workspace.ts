@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit';
+import { isDraft, isMembership, isReport } from 'src/domain/storedItemShape';
 import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters } from 'src/types/device';
 import type { IssueDraft } from 'src/types/draft';
@@ -55,8 +56,13 @@ export function loadWorkspace(
       lastProjectId: null,
       pausedGroupIds: [],
     }),
-    drafts: createStoredMap(storage, 'drafts', keys.drafts),
-    reports: createStoredMap(storage, 'reports', keys.reports),
-    memberships: createStoredMap(storage, 'memberships', keys.memberships),
+    drafts: createStoredMap(storage, 'drafts', keys.drafts, isDraft),
+    reports: createStoredMap(storage, 'reports', keys.reports, isReport),
+    memberships: createStoredMap(
+      storage,
+      'memberships',
+      keys.memberships,
+      isMembership,
+    ),
   };
 }

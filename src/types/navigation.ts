@@ -2,9 +2,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LocalDate } from './common';
 import type { IssueEditorParams, MarkupParams } from './draft';
 import type { IssueFilter } from './filters';
+import type { LimitKind } from './limits';
 import type { ReportRouteParams } from './report';
 
-export type LimitKind = 'groups' | 'projects' | 'issues';
 export type PremiumFeature = 'csv' | 'sharing' | 'sync' | 'backup';
 export type PaywallReason = LimitKind | PremiumFeature | 'upgrade';
 

@@ -13,7 +13,7 @@ const PAGE_SIZES: Record<PaperSize, Size> = {
 };
 
 async function writePdf(html: string, paperSize: PaperSize): Promise<PdfFile> {
-  const { filePath, numberOfPages } = await generatePDF({
+  const options = {
     html,
     ...PAGE_SIZES[paperSize],
     // iOS defaults to 10 pt of padding and a beige page.
@@ -22,7 +22,10 @@ async function writePdf(html: string, paperSize: PaperSize): Promise<PdfFile> {
     shouldPrintBackgrounds: true,
     // Android loads file URIs only into a document that has a file origin.
     baseURL: 'file:///',
-  });
+    // Android otherwise refuses a retry while a conversion that hung is running.
+    forceReset: true,
+  };
+  const { filePath, numberOfPages } = await generatePDF(options);
   // numberOfPages is a string, contrary to its type.
   const pageCount = Number(numberOfPages);
   // iOS resolves even when it failed to write the file.

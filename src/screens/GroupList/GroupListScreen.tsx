@@ -7,6 +7,7 @@ import { EmptyState } from 'src/components/EmptyState';
 import { FloatingButton } from 'src/components/FloatingButton';
 import { GroupNameSheet } from 'src/components/GroupNameSheet';
 import { Header } from 'src/components/Header';
+import { RevokedSessionBanner } from 'src/components/RevokedSessionBanner';
 import { RoundButton } from 'src/components/RoundButton';
 import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
@@ -76,6 +77,7 @@ export function GroupListScreen({
         />
       </Header>
       <ScrollContent isFullWidth hasFloatingButton={groups.length > 0}>
+        <RevokedSessionBanner />
         <DataBanners />
         <DraftBanner />
         <InvitationList />

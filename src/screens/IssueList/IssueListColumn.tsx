@@ -42,7 +42,7 @@ export function IssueListColumn({
   const areAllSelected = selectedIssues.length === visibleIssues.length;
   const banners = (
     <>
-      {openIssueId === undefined && <DraftBanner projectId={project.id} />}
+      <DraftBanner projectId={project.id} openIssueId={openIssueId} />
       <TransferFailureBanner projectId={project.id} />
     </>
   );

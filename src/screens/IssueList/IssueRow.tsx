@@ -18,7 +18,11 @@ import { RADII, SPACING } from 'src/theme/tokens';
 import type { Issue } from 'src/types/records';
 import { getDueBadge } from './dueBadge';
 import { SwipeAction } from './SwipeAction';
-import { UploadFailureBadge } from './UploadFailureBadge';
+import {
+  UPLOAD_FAILURE_LABEL,
+  UploadFailureBadge,
+  useHasUploadFailure,
+} from './UploadFailureBadge';
 import { useToggleCompletion } from './useToggleCompletion';
 
 interface IssueRowProps {
@@ -46,6 +50,7 @@ function IssueRowContent({
     photo: listPhotos(workspace, issue.id).at(0),
     assigneeName: getAssignee(workspace, issue.assigneeId)?.name,
   }));
+  const hasUploadFailure = useHasUploadFailure(issue.id);
   const dueBadge = getDueBadge(issue, useToday());
   const details = joinDetails([
     issue.location,
@@ -62,6 +67,7 @@ function IssueRowContent({
     STATUS_LABELS[issue.status],
     dueBadge?.label,
     isHighPriority && 'high priority',
+    hasUploadFailure && UPLOAD_FAILURE_LABEL,
   ];
 
   return (

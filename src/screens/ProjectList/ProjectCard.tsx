@@ -17,7 +17,10 @@ import { listIssues, listPhotos } from 'src/store/queries';
 import type { Workspace } from 'src/store/workspace';
 import { SPACING } from 'src/theme/tokens';
 import type { Photo, Project } from 'src/types/records';
-import { OfflinePhotoStatus } from './OfflinePhotoStatus';
+import {
+  OfflinePhotoStatus,
+  useOfflinePhotoStatus,
+} from './OfflinePhotoStatus';
 import { ProjectMenu } from './ProjectMenu';
 
 interface ProjectCardProps {
@@ -47,6 +50,7 @@ export function ProjectCard({
   const coverPhoto = useRecords(workspace =>
     findCoverPhoto(workspace, project.id),
   );
+  const photoStatus = useOfflinePhotoStatus(project.id);
   const details = joinDetails([project.siteAddress, project.reference]);
   const percent = getCompletePercent(counts);
   const countLabels = `${counts.notComplete} open, ${counts.overdue} overdue, ${counts.complete} complete`;
@@ -54,7 +58,7 @@ export function ProjectCard({
   return (
     <Card isPadded={false} isStretched>
       <Touchable
-        aria-label={[project.name, details, countLabels]
+        aria-label={[project.name, details, countLabels, photoStatus?.label]
           .filter(Boolean)
           .join(', ')}
         onPress={() =>

@@ -14,6 +14,7 @@ import { useGoBackWhenMissing } from 'src/hooks/useAppNavigation';
 import { usePremiumGate } from 'src/hooks/usePremiumGate';
 import { useIsGroupPaused, useRecords, useRole } from 'src/hooks/useWorkspace';
 import { getGroup, listProjects } from 'src/store/queries';
+import { LOCAL_WORKSPACE_ID } from 'src/store/workspace';
 import type { ScreenProps } from 'src/types/navigation';
 import { GroupMenu } from './GroupMenu';
 import { ProjectCard } from './ProjectCard';
@@ -41,9 +42,14 @@ export function ProjectListScreen({
   }
 
   function openMembers(): void {
-    runWithPremium({ kind: 'sharing', groupId }, () =>
-      navigation.navigate('MemberList', { groupId }),
-    );
+    const showMembers = (): void =>
+      navigation.navigate('MemberList', { groupId });
+    // A group in an account can have members, whom a lapsed owner may remove.
+    if (group?.ownerId === LOCAL_WORKSPACE_ID) {
+      runWithPremium({ kind: 'sharing', groupId }, showMembers);
+    } else {
+      showMembers();
+    }
   }
 
   return (

@@ -1,6 +1,5 @@
-import { AppError } from 'src/domain/errors';
-import { MAX_PHOTOS_PER_ISSUE } from 'src/domain/limits';
 import { assertMarkupSize } from 'src/domain/markup/markupSize';
+import { assertPhotoCount } from 'src/domain/photoCount';
 import type { Stores } from 'src/store/createStores';
 import { listPhotos } from 'src/store/queries';
 import type { Photo, PhotoContent } from 'src/types/records';
@@ -25,15 +24,7 @@ export function createPhotoActions(
     addPhoto(issueId, { id, createdAt, width, height, markup, isAfter }) {
       const { groupId } = editor.getEditableRecord('issues', issueId);
       const photos = listPhotos(stores.workspaces.getActive(), issueId);
-      if (photos.length >= MAX_PHOTOS_PER_ISSUE) {
-        throw new AppError(
-          'too_many_photos',
-          `photoCount=${
-            photos.length + 1
-          } exceeds MAX_PHOTOS_PER_ISSUE=${MAX_PHOTOS_PER_ISSUE}`,
-          `An issue can hold ${MAX_PHOTOS_PER_ISSUE} photos.`,
-        );
-      }
+      assertPhotoCount(photos.length + 1);
       assertMarkupSize(markup);
       return editor.insertRecord('photos', {
         ...editor.createBaseRecord(),

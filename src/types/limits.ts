@@ -1,0 +1,2 @@
+/** What the free plan limits. */
+export type LimitKind = 'groups' | 'projects' | 'issues';
