@@ -94,10 +94,16 @@ export function createAccountGateway(client: FirebaseClient): AccountGateway {
     },
     async reauthenticate(password) {
       const user = await requireUser();
-      await reauthenticateWithCredential(
-        user,
-        EmailAuthProvider.credential(toAccount(user).email, password),
-      ).catch(rethrowAuthError);
+      try {
+        await reauthenticateWithCredential(
+          user,
+          EmailAuthProvider.credential(toAccount(user).email, password),
+        ).catch(rethrowAuthError);
+      } catch (error) {
+        throw hasErrorCode(error, 'wrong_credentials')
+          ? createAuthError('wrong_password', String(error))
+          : error;
+      }
     },
     deleteAccount: () => client.callFunction('deleteAccount', {}),
   };

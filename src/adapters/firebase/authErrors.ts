@@ -4,6 +4,7 @@ import { AppError } from 'src/domain/errors';
 const USER_MESSAGES = {
   wrong_credentials:
     'That e-mail address and password don’t match. Check both and try again.',
+  wrong_password: 'That password isn’t right. Try again.',
   invalid_email: 'That doesn’t look like an e-mail address. Please check it.',
   email_in_use:
     'There is already an account with that e-mail address. Sign in instead.',

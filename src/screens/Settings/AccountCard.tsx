@@ -12,7 +12,7 @@ import { getPlanSummary } from './planSummary';
 
 export function AccountCard(): ReactElement {
   const navigation = useAppNavigation();
-  const { account, entitlement } = useSession();
+  const { account, entitlement, revokedAccount } = useSession();
   const { description, badge } = getPlanSummary(entitlement, useCurrentTime());
 
   if (account) {
@@ -32,7 +32,11 @@ export function AccountCard(): ReactElement {
       <ListRow
         leading={<IconTile icon="user" tone="neutral" isRound />}
         title="Not signed in"
-        subtitle="Your work is saved on this device"
+        subtitle={
+          revokedAccount
+            ? `Sign in as ${revokedAccount.email} to see your work again`
+            : 'Your work is saved on this device'
+        }
       />
       <View style={styles.actions}>
         <Button

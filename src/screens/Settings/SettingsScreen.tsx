@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { Header } from 'src/components/Header';
-import { ListCard } from 'src/components/ListCard';
 import { Screen } from 'src/components/Screen';
 import { ScrollContent } from 'src/components/ScrollContent';
-import { Section } from 'src/components/Section';
 import { VerifyEmailBanner } from 'src/components/VerifyEmailBanner';
 import { useSession } from 'src/hooks/useAppState';
 import type { ScreenProps } from 'src/types/navigation';
@@ -11,11 +9,10 @@ import { AboutSection } from './AboutSection';
 import { AccountCard } from './AccountCard';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
-import { BackupRow } from './BackupRow';
+import { DataSection } from './DataSection';
 import { ReminderSection } from './ReminderSection';
 import { ReportSection } from './ReportSection';
 import { SubscriptionSection } from './SubscriptionSection';
-import { SyncRow } from './SyncRow';
 
 export function SettingsScreen({
   navigation,
@@ -28,12 +25,7 @@ export function SettingsScreen({
       <ScrollContent key={account?.userId}>
         <AccountCard />
         <VerifyEmailBanner />
-        <Section title="Your data">
-          <ListCard>
-            <SyncRow />
-            <BackupRow />
-          </ListCard>
-        </Section>
+        <DataSection />
         <ReminderSection />
         <ReportSection />
         <AppearanceSection />

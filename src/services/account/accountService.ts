@@ -1,15 +1,36 @@
-import type { BackupService } from 'src/services/backup/backupService';
-import type { MediaService } from 'src/services/media/mediaService';
+import { runInBackground } from 'src/services/runInBackground';
 import type { ServiceContext } from 'src/services/serviceContext';
-import type { SyncService } from 'src/services/sync/syncService';
+import { combineSubscriptions } from 'src/store/subscriptions';
 import type { ServiceAdapters } from 'src/types/adapters';
+import {
+  createAccountDeletion,
+  type AccountDeletion,
+  type DeletionServices,
+} from './accountDeletion';
 import { createAuthentication, type Authentication } from './authentication';
+import { createWorkspaceMove, type WorkspaceMove } from './workspaceMove';
 
-export interface AccountService extends Authentication {}
+export interface AccountService extends Authentication, AccountDeletion {
+  move: WorkspaceMove;
+}
 
 export function createAccountService(
   context: ServiceContext<ServiceAdapters>,
-  _services: { backup: BackupService; media: MediaService; sync: SyncService },
+  services: DeletionServices,
 ): AccountService {
-  return createAuthentication(context);
+  const authentication = createAuthentication(context);
+  const deletion = createAccountDeletion(context, authentication, services);
+  const move = createWorkspaceMove(context, services.backup);
+  return {
+    ...authentication,
+    ...deletion,
+    move,
+    start() {
+      runInBackground(
+        'removeDeletedAccountData',
+        deletion.removeDeletedAccountData,
+      );
+      return combineSubscriptions([move.start(), authentication.start()]);
+    },
+  };
 }

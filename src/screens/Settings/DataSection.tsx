@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { ListCard } from 'src/components/ListCard';
+import { ListRow } from 'src/components/ListRow';
+import { Section } from 'src/components/Section';
+import { formatCount } from 'src/domain/text';
+import { useSession } from 'src/hooks/useAppState';
+import { useServices } from 'src/hooks/useServices';
+import { BackupRow } from './BackupRow';
+import { RecoverGroupsRow } from './RecoverGroupsRow';
+import { SyncRow } from './SyncRow';
+
+export function DataSection(): ReactElement {
+  const { move } = useServices().account;
+  const { account, revokedAccount } = useSession();
+  const movableCount = useStore(
+    move.state,
+    () => move.listMovableGroups().length,
+  );
+  return (
+    <Section title="Your data">
+      <ListCard>
+        {!account && revokedAccount && (
+          <RecoverGroupsRow email={revokedAccount.email} />
+        )}
+        {movableCount > 0 && (
+          <ListRow
+            icon="right-to-bracket"
+            title={`Move ${formatCount(movableCount, 'group')} to your account`}
+            subtitle="Hidden while you are signed in"
+            hasChevron
+            onPress={move.showQuestion}
+          />
+        )}
+        <SyncRow />
+        <BackupRow />
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,252 @@
+import { readFileSync } from 'node:fs';
+import { intersection, noop } from 'es-toolkit';
+import { AppError } from 'src/domain/errors';
+import { getOriginalPath } from 'src/services/photos/photoPaths';
+import {
+  getAssignee,
+  getRole,
+  listAllIssues,
+  listPhotos,
+} from 'src/store/queries';
+import { SIGNED_OUT_SESSION } from 'src/store/session';
+import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
+import {
+  LAPSED_STATUS,
+  launchAccountService,
+  listVisibleGroupNames,
+  signInAsPremium,
+} from 'test/support/accountContext';
+import { createCrashingDevice } from 'test/support/crashingDevice';
+import {
+  addGroupContent,
+  readWorkspaceContent,
+} from 'test/support/groupContent';
+import { createTestDevice, type TestDevice } from 'test/support/testDevice';
+import { waitUntil } from 'test/support/waitUntil';
+import type { DeletionRequest } from './accountDeletion';
+
+const UNREACHABLE = new AppError('unreachable', 'isOnline=false', 'Offline.');
+const { email, password } = TEST_CREDENTIALS;
+
+async function launchWithAccountGroup(device?: TestDevice) {
+  const context = launchAccountService(device);
+  const userId = await signInAsPremium(context);
+  return {
+    ...context,
+    ...addGroupContent(context),
+    workspace: context.stores.workspaces.getActive(),
+    deleteAccount: (overrides: Partial<DeletionRequest> = {}) =>
+      context.account.deleteAccount({
+        userId,
+        password,
+        shouldKeepGroups: true,
+        ...overrides,
+      }),
+  };
+}
+
+it('deletes the account on the server and signs out', async () => {
+  const { deleteAccount, gateway, stores } = await launchWithAccountGroup();
+
+  await deleteAccount();
+
+  expect(gateway.hasUser(email)).toBe(false);
+  expect(stores.session.getState()).toEqual(SIGNED_OUT_SESSION);
+});
+
+it("removes the account's records, files and backup", async () => {
+  const context = await launchWithAccountGroup();
+  const { adapters, backup, workspace } = context;
+
+  await context.deleteAccount({ shouldKeepGroups: false });
+
+  expect(listVisibleGroupNames(context)).toEqual([]);
+  expect(
+    adapters.openStorage(`workspace-${workspace.id}`).getAllKeys(),
+  ).toEqual([]);
+  expect(await adapters.files.exists(workspace.directory)).toBe(false);
+  expect(backup.clearWorkspaceBackup).toHaveBeenCalledWith(workspace.id);
+});
+
+it("keeps a free account's local groups", async () => {
+  const context = launchAccountService();
+  context.actions.createGroup('Block A');
+  await context.account.createAccount(TEST_CREDENTIALS);
+
+  await context.account.deleteAccount({
+    userId: context.gateway.getUserId()!,
+    password,
+    shouldKeepGroups: false,
+  });
+
+  expect(listVisibleGroupNames(context)).toEqual(['Block A']);
+});
+
+it('refuses a wrong password', async () => {
+  const { deleteAccount, gateway } = await launchWithAccountGroup();
+
+  await expect(deleteAccount({ password: 'wrong' })).rejects.toMatchObject({
+    code: 'wrong_credentials',
+  });
+  expect(gateway.hasUser(email)).toBe(true);
+});
+
+it('finishes when the response of a completed deletion is lost', async () => {
+  const { deleteAccount, gateway, stores } = await launchWithAccountGroup();
+  const deleteServerAccount = gateway.deleteAccount;
+  gateway.deleteAccount = async () => {
+    await deleteServerAccount();
+    throw UNREACHABLE;
+  };
+
+  await deleteAccount();
+
+  expect(stores.workspaces.listIds()).toEqual(['local']);
+});
+
+it('removes the workspace at the next launch after a crash at any later write', async () => {
+  // The first write after the server's response records the deletion.
+  for (let writeCount = 1, hasCrashed = true; hasCrashed; writeCount++) {
+    const device = createTestDevice();
+    const crashingDevice = createCrashingDevice(device);
+    const { deleteAccount, workspace } = await launchWithAccountGroup(
+      crashingDevice,
+    );
+    crashingDevice.crashAfter(writeCount);
+    await deleteAccount({ shouldKeepGroups: false }).catch(noop);
+    hasCrashed = crashingDevice.hasCrashed();
+
+    const { workspaces } = launchAccountService(device).stores;
+    await waitUntil(() => !workspaces.operations.getState().deletedUserId);
+
+    expect(workspaces.listIds()).toEqual(['local']);
+    expect(await device.adapters.files.exists(workspace.directory)).toBe(false);
+  }
+});
+
+describe('keeping the groups', () => {
+  it('copies every record under a new id', async () => {
+    const { deleteAccount, stores, workspace } = await launchWithAccountGroup();
+    const originalIds = readWorkspaceContent(workspace).recordIds;
+
+    await deleteAccount();
+
+    const { recordIds } = readWorkspaceContent(stores.workspaces.getActive());
+    expect(recordIds).toHaveLength(originalIds.length);
+    expect(intersection(recordIds, originalIds)).toEqual([]);
+  });
+
+  it('preserves the references between records, drafts and files', async () => {
+    const { deleteAccount, stores } = await launchWithAccountGroup();
+
+    await deleteAccount();
+
+    const local = stores.workspaces.getActive();
+    const [issue] = listAllIssues(local);
+    const [photo] = listPhotos(local, issue.id);
+    expect(getRole(local, issue.groupId)).toBe('owner');
+    expect(getAssignee(local, issue.assigneeId)?.name).toBe('Acme Roofing');
+    expect(readFileSync(getOriginalPath(local, photo.id), 'utf8')).toBe(
+      'original',
+    );
+    expect(local.drafts.getState()[issue.id].afterFlags).toEqual({
+      [photo.id]: true,
+    });
+  });
+
+  it('marks an uploaded photo as never uploaded', async () => {
+    const { deleteAccount, photo, stores, workspace } =
+      await launchWithAccountGroup();
+    workspace.records.writeEntry('photos', {
+      ...workspace.records.tables.photos.getEntry(photo.id)!,
+      record: { ...photo, remoteKey: 'key' },
+      syncState: 'synced',
+      hasSynced: true,
+    });
+
+    await deleteAccount();
+
+    const { photos } = stores.workspaces.getActive().records.tables;
+    expect(photos.listEntries()).toMatchObject([
+      { record: { remoteKey: null }, syncState: 'dirty', hasSynced: false },
+    ]);
+  });
+
+  it("leaves out other people's groups", async () => {
+    const context = await launchWithAccountGroup();
+    const { records } = context.workspace;
+    const sharedGroup = context.actions.createGroup('Shared');
+    records.writeEntry('groups', {
+      ...records.tables.groups.getEntry(sharedGroup.id)!,
+      record: { ...sharedGroup, ownerId: 'other-user' },
+    });
+
+    await context.deleteAccount();
+
+    expect(listVisibleGroupNames(context)).toEqual(['Block A']);
+  });
+
+  it('includes a group that the final sync brings', async () => {
+    const context = await launchWithAccountGroup();
+    context.sync.syncNow.mockImplementation(async () => {
+      context.actions.createGroup('Block B');
+    });
+
+    await context.deleteAccount();
+
+    expect(listVisibleGroupNames(context)).toEqual(['Block A', 'Block B']);
+  });
+
+  it('downloads the originals without syncing after a lapse', async () => {
+    const { deleteAccount, gateway, media, sync, workspace } =
+      await launchWithAccountGroup();
+    gateway.setEntitlement(workspace.id, LAPSED_STATUS);
+
+    await deleteAccount();
+
+    expect(sync.syncNow).not.toHaveBeenCalled();
+    expect(media.downloadAllOriginals).toHaveBeenCalled();
+  });
+
+  it('keeps the account when a download fails', async () => {
+    const { deleteAccount, gateway, media } = await launchWithAccountGroup();
+    media.downloadAllOriginals.mockRejectedValue(UNREACHABLE);
+
+    await expect(deleteAccount()).rejects.toBe(UNREACHABLE);
+
+    expect(gateway.hasUser(email)).toBe(true);
+  });
+
+  it('keeps the account when the copy does not fit on the disk', async () => {
+    const { deleteAccount, device, gateway } = await launchWithAccountGroup();
+    device.controls.setState({ isDiskFull: true });
+
+    await expect(deleteAccount()).rejects.toMatchObject({
+      code: 'storage_full',
+    });
+
+    expect(gateway.hasUser(email)).toBe(true);
+  });
+
+  it('makes one current copy when a failed deletion is repeated', async () => {
+    const context = await launchWithAccountGroup();
+    jest
+      .spyOn(context.gateway, 'deleteAccount')
+      .mockRejectedValueOnce(UNREACHABLE);
+    await expect(context.deleteAccount()).rejects.toBe(UNREACHABLE);
+    context.actions.renameGroup(context.groupId, 'Block B');
+
+    await context.deleteAccount();
+
+    expect(listVisibleGroupNames(context)).toEqual(['Block B']);
+  });
+});
+
+it('recovers the groups of an account that was deleted elsewhere', async () => {
+  const context = await launchWithAccountGroup();
+  context.gateway.setAccount(null);
+
+  await context.account.recoverRevokedGroups();
+
+  expect(listVisibleGroupNames(context)).toEqual(['Block A']);
+});
