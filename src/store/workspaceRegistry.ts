@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters } from 'src/types/device';
 import type { JsonStorage } from './jsonStorage';
 import type { Session } from './session';
@@ -29,8 +28,6 @@ export interface WorkspaceRegistry
   listIds(): readonly string[];
   /** Loads a workspace once. Creates it when it does not exist. */
   openWorkspace(id: string): Workspace;
-  /** Creates a workspace that has no backup to import. */
-  createWorkspace(id: string, initializedAt: Timestamp): Workspace;
   /** Removes every stored value of an account's workspace, but no file. */
   removeWorkspace(id: string): void;
 }
@@ -90,10 +87,6 @@ export function createWorkspaceRegistry(
     getActive: () => store.getState().active,
     listIds,
     openWorkspace,
-    createWorkspace(id, initializedAt) {
-      getWorkspace(id).metadata.update({ initializedAt });
-      return openWorkspace(id);
-    },
     removeWorkspace(id) {
       const workspaceStorage = getWorkspace(id).storage;
       workspaceStorage.listKeys().forEach(workspaceStorage.removeValue);

@@ -60,8 +60,8 @@ export function cacheEntitlement(
   const now = adapters.clock.now();
   const entitlement = applyExpiry(status, now - OFFLINE_GRACE_MS);
   // The workspace comes first, so that no premium service starts in `local`.
-  if (entitlement.premium && !stores.workspaces.listIds().includes(userId)) {
-    stores.workspaces.createWorkspace(userId, now);
+  if (entitlement.premium) {
+    stores.workspaces.openWorkspace(userId);
   }
   stores.session.update({
     entitlement: { ...entitlement, checkedAt: now },

@@ -139,9 +139,9 @@ describe('an accepted move', () => {
     });
     await account.move.acceptMove();
     account.move.declineMove();
-    actions.updateIssue(issue.id, { location: 'Kitchen' });
+    actions.updateIssues([issue.id], { location: 'Kitchen' });
     await account.signOut();
-    actions.updateIssue(issue.id, { priority: 'high' });
+    actions.updateIssues([issue.id], { priority: 'high' });
     await account.signIn(TEST_CREDENTIALS);
 
     await account.move.acceptMove();
