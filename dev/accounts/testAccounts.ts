@@ -19,6 +19,10 @@ interface TestAccountOptions {
   email?: string;
 }
 
+export function createUniqueEmail(): string {
+  return `site-${randomUUID().slice(0, 8)}@example.com`;
+}
+
 /** Gives `userId` a yearly subscription in the emulators, active or lapsed. */
 export async function setServerPremium(
   userId: string,
@@ -39,7 +43,7 @@ export async function setServerPremium(
 export async function createTestAccount({
   isPremium,
   isEmailVerified = true,
-  email = `site-${randomUUID().slice(0, 8)}@example.com`,
+  email = createUniqueEmail(),
 }: TestAccountOptions): Promise<TestAccount> {
   const { uid: userId } = await adminAuth.createUser({
     email,

@@ -37,6 +37,7 @@ export async function deleteAccountData(userId: string): Promise<void> {
   await firestore.doc(`entitlements/${userId}`).delete();
   await deleteOwnedGroups(userId);
   await deleteMemberships(userId);
+  await firestore.doc(`invitationLimits/${userId}`).delete();
   await deletePurchases(userId);
   // The user comes last, so that they can sign in to retry after a failure.
   await deleteUser(userId);

@@ -109,10 +109,10 @@ it('removes the workspace at the next launch after a crash at any later write', 
   for (let writeCount = 1, hasCrashed = true; hasCrashed; writeCount++) {
     const device = createTestDevice();
     const crashingDevice = createCrashingDevice(device);
-    const { deleteAccount, workspace } = await launchWithAccountGroup(
+    const { deleteAccount, gateway, workspace } = await launchWithAccountGroup(
       crashingDevice,
     );
-    crashingDevice.crashAfter(writeCount);
+    gateway.deleteAccount = async () => crashingDevice.crashAfter(writeCount);
     await deleteAccount({ shouldKeepGroups: false }).catch(noop);
     hasCrashed = crashingDevice.hasCrashed();
 

@@ -2,6 +2,7 @@ import { v4 as createUuid, v5 as deriveUuid } from 'uuid';
 import type { ServiceContext } from 'src/services/serviceContext';
 import { createStoredValue } from 'src/store/storedValue';
 import { LOCAL_WORKSPACE_ID, type Workspace } from 'src/store/workspace';
+import { copyGroups } from './copyGroups';
 
 /** Stored, so that a repeated copy derives the same ids and adds no duplicate. */
 function getIdNamespace({ storage }: Workspace): string {
