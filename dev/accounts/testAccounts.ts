@@ -20,7 +20,7 @@ interface TestAccountOptions {
 }
 
 export function createUniqueEmail(): string {
-  return `site-${randomUUID().slice(0, 8)}@example.com`;
+  return `site.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Gives `userId` a yearly subscription in the emulators, active or lapsed. */

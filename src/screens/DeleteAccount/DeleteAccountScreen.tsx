@@ -53,7 +53,7 @@ export function DeleteAccountScreen({
             tone="warning"
             icon="credit-card"
             title="This won’t cancel your subscription"
-            message="Cancel it in the store where you subscribed, or you may keep being charged."
+            message="To stop payments, cancel it in the store where you subscribed."
             action={{ label: 'Manage', onPress: openSubscriptions }}
           />
         )}
@@ -69,13 +69,13 @@ export function DeleteAccountScreen({
               icon="cloud"
               iconColor="error"
               title="Everything you have synced"
-              subtitle="Your groups, issues and photos on our server"
+              subtitle="Groups, issues and photos"
             />
             <ListRow
               icon="user-group"
               iconColor="error"
               title="Sharing"
-              subtitle="Members lose your groups, and you leave theirs"
+              subtitle="Members lose access to your groups"
             />
           </ListCard>
         </Section>

@@ -21,7 +21,7 @@ it.each<[Partial<EntitlementStatus>, string, string]>([
   [{ expiresAt: PAST }, 'Premium', 'Yearly · checking renewal'],
   [{ premium: false, expiresAt: PAST }, 'Expired', 'Premium ended 7 Jan 2027'],
   [{ premium: false }, 'Expired', 'Premium has ended'],
-  [{ premium: false, expiresAt: null }, 'Free plan', '1 group · 3 projects'],
+  [{ premium: false, expiresAt: null }, 'Free plan', 'Up to 3 projects'],
 ])('summarises %j as %s: %s', (overrides, label, description) => {
   expect(getPlanSummary({ ...RENEWING, ...overrides }, NOW)).toMatchObject({
     description,

@@ -2,7 +2,7 @@ import { capitalize } from 'es-toolkit';
 import type { BadgeProps } from 'src/components/Badge';
 import { formatDate } from 'src/domain/dates';
 import { FREE_LIMITS } from 'src/domain/limits';
-import { formatCount, joinDetails } from 'src/domain/text';
+import { joinDetails } from 'src/domain/text';
 import type { EntitlementStatus } from 'src/types/billing';
 import type { Timestamp } from 'src/types/common';
 
@@ -17,10 +17,7 @@ export function getPlanSummary(
 ): PlanSummary {
   if (expiresAt === null) {
     return {
-      description: joinDetails([
-        formatCount(FREE_LIMITS.groups, 'group'),
-        formatCount(FREE_LIMITS.projects, 'project'),
-      ]),
+      description: `Up to ${FREE_LIMITS.projects} projects`,
       badge: { label: 'Free plan' },
     };
   }

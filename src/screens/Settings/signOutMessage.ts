@@ -22,6 +22,6 @@ export function getSignOutMessage({
       ? `${hiddenGroups} will be hidden on this device, with no reminders, until you sign in again.`
       : 'Nothing on this device will be hidden or removed.',
     unsentItems &&
-      `Not synced yet: ${unsentItems}. Unsent work stays on this device and is sent after you next sign in here.`,
+      `Not synced yet: ${unsentItems}. That work waits on this device until you sign back in.`,
   ]).join('\n\n');
 }

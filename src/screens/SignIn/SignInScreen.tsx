@@ -115,17 +115,6 @@ export function SignInScreen({
           </Typography>
           <Typography color="mutedForeground">{mode.introduction}</Typography>
         </View>
-        {errors.root?.message && (
-          <Banner tone="error" message={errors.root.message} />
-        )}
-        {resetEmail && (
-          <Banner
-            tone="primary"
-            icon="envelope"
-            title="Check your inbox"
-            message={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
-          />
-        )}
         <FormField
           {...EMAIL_FIELD_PROPS}
           control={form.control}
@@ -142,7 +131,23 @@ export function SignInScreen({
           enterKeyHint="go"
           onSubmitEditing={submitForm}
         />
-        {!isNewAccount && (
+        {errors.root?.message && (
+          <Banner tone="error" message={errors.root.message} />
+        )}
+        {resetEmail && (
+          <Banner
+            tone="primary"
+            icon="envelope"
+            title="Check your inbox"
+            message={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
+          />
+        )}
+        {isNewAccount ? (
+          <Typography variant="secondary" color="mutedForeground">
+            We’ll e-mail you a link to verify your address. The work on this
+            device stays as it is.
+          </Typography>
+        ) : (
           <Button
             variant="text"
             label="Forgot password?"

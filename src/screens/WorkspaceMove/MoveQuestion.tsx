@@ -41,8 +41,8 @@ export function MoveQuestion(): ReactElement {
         ))}
       </ListCard>
       <Typography variant="secondary" color="mutedForeground" isCentered>
-        Work that you don’t move stays on this device, hidden while you are
-        signed in. You can move it later in Settings.
+        Otherwise it stays on this device, hidden while you are signed in. You
+        can move it later in Settings.
       </Typography>
     </View>
   );
