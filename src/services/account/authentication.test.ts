@@ -110,6 +110,16 @@ describe('signIn', () => {
 });
 
 describe('e-mail verification', () => {
+  it('is checked again at launch, which renews the ID token', async () => {
+    const { account, device, gateway } = launchAccountService();
+    await account.createAccount(TEST_CREDENTIALS);
+    const refreshAccount = jest.spyOn(gateway, 'refreshAccount');
+
+    launchAccountService(device, gateway);
+
+    expect(refreshAccount).toHaveBeenCalledTimes(1);
+  });
+
   it('is checked again on entering the foreground', async () => {
     const { account, device, gateway, stores } = launchAccountService();
     await account.createAccount(TEST_CREDENTIALS);

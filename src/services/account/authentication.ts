@@ -72,9 +72,12 @@ export function createAuthentication(
     return account.isEmailVerified;
   }
 
-  function handleLifecycleChange(isForeground: boolean): void {
+  function recheckUnverifiedEmail(): void {
     const { account } = stores.session.getState();
-    if (isForeground && account?.isEmailVerified === false) {
+    if (
+      adapters.lifecycle.isForeground() &&
+      account?.isEmailVerified === false
+    ) {
       // It fails without signal, and the next foreground repeats it.
       checkEmailVerification().catch(noop);
     }
@@ -82,11 +85,13 @@ export function createAuthentication(
 
   return {
     checkEmailVerification,
-    start: () =>
-      combineSubscriptions([
+    start() {
+      recheckUnverifiedEmail();
+      return combineSubscriptions([
         startSessionUpdates(context, () => isSigningOut),
-        adapters.lifecycle.subscribe(handleLifecycleChange),
-      ]),
+        adapters.lifecycle.subscribe(recheckUnverifiedEmail),
+      ]);
+    },
     async createAccount(credentials) {
       const validCredentials = parseInput(newAccountSchema, credentials);
       cacheAccount(stores, await gateway.createAccount(validCredentials));
