@@ -1,9 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { addIssue, addProject } from 'dev/sampleData/builders';
+import { FREE_LIMITS } from 'src/domain/limits';
+import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
 import {
   addPremiumUser,
   launchAccountService,
 } from 'test/support/accountContext';
-import { pressButton } from 'test/support/renderApp';
+import { openProject, pressButton } from 'test/support/renderApp';
 import { renderSettings } from 'test/support/renderSettings';
 
 async function renderQuestion() {
@@ -52,4 +56,30 @@ it('explains a failure and offers a retry', async () => {
     await screen.findByText(/out of storage.*None of your work/),
   ).toBeVisible();
   expect(screen.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+describe('after subscribing at the issue limit', () => {
+  async function subscribeAtIssueLimit() {
+    const context = launchAccountService();
+    const project = addProject(context);
+    range(FREE_LIMITS.issues).forEach(() => addIssue(context, project.id));
+    await context.account.createAccount(TEST_CREDENTIALS);
+    await renderSettings(context);
+    await pressButton('Back');
+    await openProject();
+    await pressButton('New issue');
+    await pressButton(/^Subscribe for/);
+  }
+
+  it.each([
+    ['Move to my account', 'New issue'],
+    ['Not now', 'Groups'],
+  ])('continues from "%s" to the screen "%s"', async (answer, name) => {
+    await subscribeAtIssueLimit();
+
+    await pressButton(answer);
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('heading', { name })).toBeVisible();
+  });
 });
