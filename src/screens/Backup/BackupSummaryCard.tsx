@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from 'src/components/Icon';
 import { StatTile, StatTileRow } from 'src/components/StatTile';
+import { SummaryCard } from 'src/components/SummaryCard';
 import { Typography } from 'src/components/Typography';
 import { formatByteCount } from 'src/domain/text';
 import type { BackupState, BackupStatus } from 'src/hooks/useBackupStatus';
@@ -44,7 +45,7 @@ export function BackupSummaryCard({
   const styles = useStyles();
   const { title, icon, color } = HEADINGS[state];
   return (
-    <View style={styles.card}>
+    <SummaryCard>
       <View style={styles.icon}>
         <Icon name={icon} size={22} color={color} />
       </View>
@@ -73,17 +74,11 @@ export function BackupSummaryCard({
           />
         </StatTileRow>
       )}
-    </View>
+    </SummaryCard>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    backgroundColor: colors.summary,
-    borderRadius: RADII.card + SPACING.xs,
-  },
   icon: {
     width: 56,
     height: 56,

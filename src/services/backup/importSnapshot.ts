@@ -1,4 +1,5 @@
 import { chunk } from 'es-toolkit';
+import { mergeRecord } from 'src/domain/sync/mergeRecord';
 import {
   getOriginalPath,
   getReducedPath,
@@ -15,13 +16,22 @@ import type { LoadedSnapshot } from './snapshotReader';
 
 const BATCH_SIZE = 200;
 
-// An entry exists already when an import resumes or the user worked meanwhile.
+/**
+ * The entry exists already when an import resumes, or when sync ran before a
+ * postponed one. The snapshot then contributes only its unsent edits.
+ */
 export function importEntry(
   { records }: Workspace,
   { kind, value }: EntryItem,
 ): void {
-  if (!records.tables[kind].getEntry(value.record.id)) {
+  const entry = records.tables[kind].getEntry(value.record.id);
+  if (!entry) {
     records.writeEntry(kind, value);
+  } else if (value.syncState === 'dirty') {
+    const merged = mergeRecord(kind, entry, value);
+    if (merged !== entry) {
+      records.writeEntry(kind, { ...entry, ...merged, syncState: 'dirty' });
+    }
   }
 }
 

@@ -1,5 +1,9 @@
 import { existsSync } from 'node:fs';
 import { addIssue } from 'dev/sampleData/builders';
+import {
+  cacheAccount,
+  cacheEntitlement,
+} from 'src/services/account/sessionCache';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { getRole, listAllIssues, listGroups } from 'src/store/queries';
 import {
@@ -18,7 +22,7 @@ import {
   writeTestFile,
   type BackupDevice,
 } from 'test/support/backupDevice';
-import { convertToSharedGroup } from 'test/support/memberships';
+import { convertToSharedGroup, markAllSynced } from 'test/support/memberships';
 import { readBackupSet } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
 
@@ -126,10 +130,20 @@ describe('a snapshot of a newer format', () => {
     });
   });
 
-  it('stays intact while the user carries on as premium', async () => {
+  it('stays intact when the user signs in as premium and carries on', async () => {
     const device = await createNewerFormatDevice();
     const expectedContent = readBackupSet(device, 'Android 12 cloud');
-    signInAsPremium(device);
+    cacheAccount(device.stores, {
+      userId: USER_ID,
+      email: 'site@example.com',
+      isEmailVerified: true,
+    });
+    cacheEntitlement(device, USER_ID, {
+      premium: true,
+      plan: 'monthly',
+      expiresAt: Date.now() + DAY_MS,
+      willRenew: true,
+    });
 
     await runSession(device, () => addInspection(device));
 
@@ -197,6 +211,26 @@ it('keeps the groups that were added before a postponed restore', async () => {
   ]);
 });
 
+it('adds its unsent edits to a record that synced before a postponed restore', async () => {
+  const source = await createPremiumDevice();
+  markAllSynced(source);
+  const { id } = source.issue;
+  const pulledEntry = openWorkspace(source).records.tables.issues.getEntry(id)!;
+  await runSession(source, () =>
+    source.actions.updateIssues([id], { title: 'Unsent title' }),
+  );
+  const target = createReplacementDevice(source);
+  const { records } = openWorkspace(target);
+  records.writeEntry('issues', pulledEntry);
+
+  await target.backup.restoreBackups();
+
+  expect(records.tables.issues.getEntry(id)).toMatchObject({
+    record: { title: 'Unsent title' },
+    syncState: 'dirty',
+  });
+});
+
 it('keeps a setting that was changed before a postponed restore', async () => {
   const target = createReplacementDevice(await createDeviceWithFallback());
   target.stores.settings.update({ companyName: 'New name' });
@@ -220,16 +254,16 @@ it('restores the role in a shared group', async () => {
   expect(getRole(openWorkspace(target), groupId)).toBe('editor');
 });
 
-it('restores no stored value other than the entries and the metadata', async () => {
+it('restores no sync cursor', async () => {
   const source = await createPremiumDevice();
-  openWorkspace(source).storage.writeValue('syncCursors:group', { issues: 5 });
+  openWorkspace(source).storage.writeValue('syncCursors', {
+    [source.project.groupId]: {},
+  });
   await runSession(source);
 
   const target = await restoreToNewDevice(source);
 
-  expect(openWorkspace(target).storage.listKeys()).not.toContain(
-    'syncCursors:group',
-  );
+  expect(openWorkspace(target).storage.listKeys()).not.toContain('syncCursors');
 });
 
 describe('two accounts on one device', () => {
