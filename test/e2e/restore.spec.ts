@@ -1,6 +1,6 @@
 import { createTestAccount } from 'dev/accounts/testAccounts';
 import { loadSampleData } from 'dev/sampleData/loadSampleData';
-import { copyBackupSet } from 'test/support/platformBackup';
+import { copyBackupSet, readBackupSet } from 'test/support/platformBackup';
 import { expect, test } from './support/fixtures';
 import { enterCredentials, signIn } from './support/signIn';
 
@@ -19,6 +19,9 @@ test('a new Android phone restores work that never reached the server', async ({
   await oldPhone.pressButton('Back');
   await oldPhone.pressButton('Settings');
   await oldPhone.pressButton(/^Automatic backup/);
+  await expect(() =>
+    expect(readBackupSet(oldPhone, 'Android 12 cloud')).toContain('Basement'),
+  ).toPass();
   await expect(oldPhone.getText(/^Prepared /)).toBeVisible();
   await oldPhone.page.close();
   const newPhone = await createApp();
