@@ -14,7 +14,7 @@ interface PhaseStyle {
 }
 
 const PHASE_STYLES: Record<SyncPhase, PhaseStyle> = {
-  off: { icon: 'arrows-rotate', iconColor: 'primary' },
+  off: { icon: 'arrows-rotate', iconColor: 'mutedForeground' },
   paused: { icon: 'circle-pause', iconColor: 'warning' },
   offline: { icon: 'link-slash', iconColor: 'mutedForeground' },
   failed: { icon: 'circle-exclamation', iconColor: 'error' },

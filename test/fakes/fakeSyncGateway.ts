@@ -17,7 +17,7 @@ export interface Transport {
 }
 
 const RELIABLE_TRANSPORT: Transport = {
-  sendRequest: async handleRequest => handleRequest(),
+  sendRequest: handleRequest => Promise.resolve().then(handleRequest),
   sendEvent: handleEvent => Promise.resolve().then(handleEvent),
 };
 

@@ -9,6 +9,7 @@ import type {
   GroupDocument,
   RecordDocument,
 } from 'src/types/sync';
+import { createMembership } from 'test/support/memberships';
 import { applyChange } from '../../functions/src/sync/applyChange';
 import { purgeTombstones } from '../../functions/src/sync/purgeTombstones';
 import type {
@@ -123,23 +124,13 @@ export function createFakeSyncServer() {
     userId: string,
     fields: Partial<Membership> = {},
   ) {
-    const id = getMembershipId(groupId, userId);
-    const group = readDocument<GroupDocument>(`groups/${groupId}`)!;
-    const membership: Membership = {
-      id,
+    const membership = createMembership({
       groupId,
-      groupName: group.name,
-      groupOwnerId: group.ownerId,
-      groupOwnerEmail: `${group.ownerId}@example.com`,
       userId,
-      inviteEmail: `${userId}@example.com`,
       role: 'editor',
-      status: 'accepted',
-      createdAt: 0,
-      updatedAt: Date.now(),
       ...fields,
-    };
-    writeDocuments({ [`memberships/${id}`]: membership });
+    });
+    writeDocuments({ [`memberships/${membership.id}`]: membership });
   }
 
   return {

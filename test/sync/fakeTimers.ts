@@ -1,7 +1,13 @@
+/** Gives each test of the calling file its own fake clock and timers. */
 export function installFakeTimers() {
-  // p-queue starts its next task through queueMicrotask.
-  jest.useFakeTimers({
-    now: Date.UTC(2027, 0, 8),
-    doNotFake: ['queueMicrotask'],
+  beforeEach(() => {
+    // p-queue starts its next task through queueMicrotask.
+    jest.useFakeTimers({
+      now: Date.UTC(2027, 0, 8),
+      doNotFake: ['queueMicrotask'],
+    });
+  });
+  afterEach(() => {
+    jest.useRealTimers();
   });
 }

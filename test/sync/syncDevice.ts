@@ -1,12 +1,9 @@
 import { asyncNoop, memoize, noop } from 'es-toolkit';
-import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
 import { createLoggedStorage } from 'dev/standIns/loggedStorage';
-import {
-  createServiceContext,
-  type ServiceContext,
-} from 'src/services/serviceContext';
+import { createServiceContext } from 'src/services/serviceContext';
 import { createSyncService } from 'src/services/sync/syncService';
 import type { SyncGateway } from 'src/types/sync';
+import { activateAccount } from 'test/support/memberships';
 import {
   createTestDevice,
   type TestDevice,
@@ -28,17 +25,6 @@ export function createMemoryDevice(options?: TestDeviceOptions): TestDevice {
   };
 }
 
-export function cacheSession(context: ServiceContext, userId: string) {
-  const account = {
-    userId,
-    email: `${userId}@example.com`,
-    isEmailVerified: true,
-  };
-  context.stores.session.update({ account });
-  setCachedPremium(context, true);
-  return context.stores.workspaces.openWorkspace(userId);
-}
-
 /**
  * Starts the real sync service for a premium account. Passing a stopped device
  * imitates a relaunch.
@@ -49,7 +35,7 @@ export function launchSyncDevice(
   { adapters, controls, rootDirectory }: TestDevice = createMemoryDevice(),
 ) {
   const context = createServiceContext({ ...adapters, syncGateway });
-  const workspace = cacheSession(context, userId);
+  const workspace = activateAccount(context, { userId });
   const sync = createSyncService(context);
   const noticeTexts: string[] = [];
   context.stores.notices.subscribe(({ latest }) =>

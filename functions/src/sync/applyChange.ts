@@ -72,7 +72,7 @@ function applyRecord(
   const record = removeDeletedAssignee(workingSet, changeRecord.record);
   const editedAt = clampEditTimestamps(changeRecord.editedAt, now);
   const storedVersion = workingSet.getVersion(collection, record.id);
-  if (!storedVersion && hasSynced) {
+  if (!storedVersion && (hasSynced || workingSet.isPurged(record.id))) {
     return 'purged';
   }
   if (!storedVersion && !hasParent(workingSet, record)) {

@@ -5,6 +5,7 @@ import type { Timestamp } from 'src/types/common';
 import type { ChildCollectionName, RecordDocument } from 'src/types/sync';
 import {
   getIssueCounterPath,
+  getPurgeMarkerPath,
   readSyncState,
   SYNC_STATE_PATH,
   type SyncStorage,
@@ -70,12 +71,13 @@ async function deleteRecordTree(
   }
 }
 
-function publishPurgeCutoff(
+function recordPurge(
   storage: SyncStorage,
-  { groupId, updatedAt }: ChildDocument,
+  { groupId, id, updatedAt }: ChildDocument,
 ): Promise<void> {
   return storage.runTransaction(groupId, async transaction => {
     const state = await readSyncState(transaction);
+    transaction.writeDocument(getPurgeMarkerPath(id), {});
     if (updatedAt > state.purgeCutoffAt) {
       transaction.writeDocument(SYNC_STATE_PATH, {
         ...state,
@@ -100,7 +102,7 @@ export async function purgeTombstones(
       );
       for (const tombstone of tombstones) {
         // The cutoff comes first, so that no device misses a deletion unawares.
-        await publishPurgeCutoff(storage, tombstone);
+        await recordPurge(storage, tombstone);
         await deleteRecordTree(storage, collection, tombstone);
       }
     } while (tombstones.length === TOMBSTONE_PAGE_SIZE);

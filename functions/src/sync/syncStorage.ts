@@ -39,6 +39,14 @@ export function getIssueCounterPath(projectId: string): string {
   return `issueCounters/${projectId}`;
 }
 
+/**
+ * An empty document that replaces a purged tombstone. It stops a device that
+ * never learnt that its record had synced from creating the record again.
+ */
+export function getPurgeMarkerPath(id: string): string {
+  return `purgeMarkers/${id}`;
+}
+
 export async function readSyncState(
   transaction: GroupTransaction,
 ): Promise<SyncStateDocument> {

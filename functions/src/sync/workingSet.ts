@@ -9,6 +9,7 @@ import type {
 } from 'src/types/sync';
 import {
   getIssueCounterPath,
+  getPurgeMarkerPath,
   readSyncState,
   SYNC_STATE_PATH,
   type GroupTransaction,
@@ -29,6 +30,7 @@ export interface WorkingSet {
     collection: C,
     version: RecordVersion<C>,
   ): void;
+  isPurged(id: string): boolean;
   /** Complete only for an assignee that the change deletes. */
   listAssignedIssues(assigneeId: string): RecordVersion<'issues'>[];
   assignIssueNumber(projectId: string, proposedNumber: number): number;
@@ -52,6 +54,17 @@ function listRequiredPaths({ collection, record }: ChangeRecord): string[] {
   return paths;
 }
 
+async function readPurgedIds(
+  transaction: GroupTransaction,
+  changeRecords: ChangeRecord[],
+): Promise<string[]> {
+  const ids = changeRecords
+    .filter(({ hasSynced }) => !hasSynced)
+    .map(({ record }) => record.id);
+  const markers = await transaction.readDocuments(ids.map(getPurgeMarkerPath));
+  return ids.filter((_id, index) => markers[index] !== undefined);
+}
+
 export async function loadWorkingSet(
   transaction: GroupTransaction,
   changeRecords: ChangeRecord[],
@@ -68,6 +81,10 @@ export async function loadWorkingSet(
       transaction.findRecords('issues', 'assigneeId', record.id),
     ),
   ]);
+  const purgedIds =
+    storedState.purgeCutoffAt > 0
+      ? await readPurgedIds(transaction, changeRecords)
+      : [];
   const documents = new Map(
     paths.map((path, index) => [path, storedDocuments[index]]),
   );
@@ -106,6 +123,7 @@ export async function loadWorkingSet(
         updatedAt,
       });
     },
+    isPurged: id => purgedIds.includes(id),
     listAssignedIssues: assigneeId =>
       ([...documents.values()] as RecordDocument<'issues'>[])
         .filter(document => document?.assigneeId === assigneeId)

@@ -46,7 +46,7 @@ export function describeSyncStatus(status: SyncStatus, now: Timestamp): string {
   const timeText = lastSyncAt === null ? null : formatSyncTime(lastSyncAt, now);
   switch (status.phase) {
     case 'off':
-      return 'Carry on from any device';
+      return 'Off · carry on from any device with Premium';
     case 'paused':
       return 'Paused — premium required';
     case 'offline':

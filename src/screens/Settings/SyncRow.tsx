@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Badge } from 'src/components/Badge';
 import { ListRow } from 'src/components/ListRow';
 import { ProgressBar } from 'src/components/ProgressBar';
 import { Typography } from 'src/components/Typography';
@@ -34,9 +33,6 @@ export function SyncRow(): ReactElement {
         onPress={requestSync}
         trailing={
           <>
-            {phase === 'off' && (
-              <Badge label="Premium" icon="crown" tone="primary" />
-            )}
             {phase === 'syncing' && percent === null && (
               <ActivityIndicator aria-hidden color={colors.primary} />
             )}

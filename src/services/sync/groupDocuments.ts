@@ -9,6 +9,7 @@ import { sendRequest } from './sendRequest';
 import { assertPremiumOnServer } from './serverEntitlement';
 import { storeDocuments } from './storeDocuments';
 import type { SyncContext } from './syncContext';
+import { announceDeletedEdits } from './syncNotices';
 import {
   acknowledgeEntry,
   setSyncState,
@@ -47,6 +48,9 @@ async function storeGroup(
   const entry = context.workspace.records.tables.groups.getEntry(document.id);
   if (document.deleted) {
     if (entry) {
+      announceDeletedEdits(context, [
+        { collection: 'groups', id: document.id },
+      ]);
       await removeGroup(context, document.id);
     }
     return;

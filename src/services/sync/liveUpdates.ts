@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import type { Unsubscribe } from 'src/types/common';
 import type { Membership } from 'src/types/sharing';
 import type { GroupDocument, Observer, SyncGateway } from 'src/types/sync';
-import { assertRunning } from './sendRequest';
+import { assertConnected } from './sendRequest';
 import type { SyncContext } from './syncContext';
 import { isCursorCurrent } from './syncCursors';
 
@@ -35,7 +35,7 @@ export function createLiveUpdates(
   function openListener(
     subscribe: (gateway: SyncGateway) => Unsubscribe,
   ): void {
-    assertRunning(context);
+    assertConnected(context);
     subscriptions.push(subscribe(adapters.syncGateway));
   }
 

@@ -11,6 +11,7 @@ import { sendRequest } from './sendRequest';
 import { storeDocuments } from './storeDocuments';
 import type { SyncContext } from './syncContext';
 import { isCursorCurrent } from './syncCursors';
+import { announceDeletedEdits } from './syncNotices';
 
 /** The UI runs between pages, so this also bounds how long a pull blocks it. */
 export const PULL_PAGE_SIZE = 250;
@@ -111,6 +112,7 @@ async function pullWholeGroup(
   for (const key of serverKeys.filter(({ id }) => !pulledIds.has(id))) {
     const entry = workspace.records.tables[key.collection].getEntry(key.id);
     if (entry?.syncState === 'synced') {
+      announceDeletedEdits(context, [key]);
       await purgeRecord(context, workspace, key);
     }
   }

@@ -111,11 +111,9 @@ async function applyResults(
     }),
   );
   // These were deleted over 30 days ago, and deletion wins over an edit.
+  announceDeletedEdits(context, purgedEntries);
   for (const purged of purgedEntries) {
     await purgeRecord(context, workspace, purged);
-  }
-  if (purgedEntries.some(({ entry }) => !entry.record.deleted)) {
-    announceDeletedEdits(context);
   }
 }
 

@@ -7,10 +7,9 @@ import { listVisibleRecords, runSimulation } from 'test/sync/simulation';
 const SEED_COUNT = Number(process.env.SYNC_SEED_COUNT ?? 100);
 const systemRandom = Math.random;
 
-beforeEach(installFakeTimers);
+installFakeTimers();
 
 afterEach(() => {
-  jest.useRealTimers();
   Math.random = systemRandom;
 });
 

@@ -27,14 +27,6 @@ function listRenumberings(updates: EntryUpdate[]): Renumbering[] {
   );
 }
 
-function isEditDeleted({ previous, current }: EntryUpdate): boolean {
-  return (
-    previous.syncState !== 'synced' &&
-    !previous.record.deleted &&
-    current.record.deleted
-  );
-}
-
 /** Merges pulled documents into the workspace, notifying subscribers once. */
 export function storeDocuments<C extends CollectionName>(
   context: SyncContext,
@@ -42,6 +34,12 @@ export function storeDocuments<C extends CollectionName>(
   documents: RecordDocument<C>[],
 ): void {
   const { records } = context.workspace;
+  announceDeletedEdits(
+    context,
+    documents
+      .filter(({ deleted }) => deleted)
+      .map(({ id }) => ({ collection, id })),
+  );
   const updates: EntryUpdate[] = [];
   records.runBatch(() => {
     for (const document of documents) {
@@ -59,8 +57,5 @@ export function storeDocuments<C extends CollectionName>(
       }
     }
   });
-  if (updates.some(isEditDeleted)) {
-    announceDeletedEdits(context);
-  }
   announceRenumberings(context, listRenumberings(updates));
 }

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import {
   CHILD_COLLECTION_NAMES,
   INITIAL_SYNC_STATE,
@@ -20,6 +21,11 @@ export interface SyncCursors {
   resetCursor(groupId: string): void;
 }
 
+interface StoredCursors {
+  cursorsByGroupId: Record<string, GroupCursor>;
+  quarantinedCount: number;
+}
+
 const INITIAL_CURSOR: GroupCursor = {
   ...INITIAL_SYNC_STATE.collectionUpdatedAt,
   deletionsThrough: 0,
@@ -39,20 +45,33 @@ export function isCursorCurrent(
 
 /** No backup includes the cursors, so a restored device pulls everything. */
 export function loadSyncCursors({ storage }: Workspace): SyncCursors {
-  const cursors = createStoredValue<Record<string, GroupCursor | undefined>>(
-    storage,
-    'syncCursors',
-    {},
-  );
+  const stored = createStoredValue<StoredCursors>(storage, 'syncCursors', {
+    cursorsByGroupId: {},
+    quarantinedCount: 0,
+  });
+  // Pulling everything again replaces a record that has become unreadable.
+  const quarantinedCount = storage.listQuarantinedValues().length;
+  let cursorsByGroupId =
+    stored.getState().quarantinedCount === quarantinedCount
+      ? stored.getState().cursorsByGroupId
+      : {};
 
   function getCursor(groupId: string): GroupCursor {
-    return cursors.getState()[groupId] ?? INITIAL_CURSOR;
+    return cursorsByGroupId[groupId] ?? INITIAL_CURSOR;
+  }
+
+  function saveCursors(cursors: Record<string, GroupCursor>): void {
+    stored.update({ cursorsByGroupId: cursors, quarantinedCount });
+    cursorsByGroupId = cursors;
   }
 
   return {
     getCursor,
     updateCursor: (groupId, changes) =>
-      cursors.update({ [groupId]: { ...getCursor(groupId), ...changes } }),
-    resetCursor: groupId => cursors.update({ [groupId]: undefined }),
+      saveCursors({
+        ...cursorsByGroupId,
+        [groupId]: { ...getCursor(groupId), ...changes },
+      }),
+    resetCursor: groupId => saveCursors(omit(cursorsByGroupId, [groupId])),
   };
 }

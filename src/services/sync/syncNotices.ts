@@ -1,5 +1,7 @@
 import { formatCount } from 'src/domain/text';
+import { listRecordTree } from 'src/services/purgeRecord';
 import { publishNotice, type Notice } from 'src/store/createStores';
+import type { RecordKey } from 'src/store/recordStore';
 import type { SyncContext } from './syncContext';
 
 export interface Renumbering {
@@ -8,7 +10,7 @@ export interface Renumbering {
 }
 
 /** A notice about one account is never shown to the next. */
-function announce(
+function publishSyncNotice(
   { stores, signal }: SyncContext,
   tone: Notice['tone'],
   text: string,
@@ -27,7 +29,7 @@ export function announceRenumberings(
   }
   const [{ previousNumber, number }, ...others] = renumberings;
   const firstChange = `Issue #${previousNumber} is now #${number}`;
-  announce(
+  publishSyncNotice(
     context,
     'info',
     others.length === 0
@@ -43,7 +45,7 @@ export function announceRefusals(
   context: SyncContext,
   recordCount: number,
 ): void {
-  announce(
+  publishSyncNotice(
     context,
     'error',
     `${formatCount(
@@ -53,14 +55,30 @@ export function announceRefusals(
   );
 }
 
-export function announceDeletedEdits(context: SyncContext): void {
-  announce(
-    context,
-    'info',
-    'Something you edited had been deleted on another device.',
-  );
+/** Call it before applying another device's deletion of `deletedKeys`. */
+export function announceDeletedEdits(
+  context: SyncContext,
+  deletedKeys: RecordKey[],
+): void {
+  const { tables } = context.workspace.records;
+  const hasUnsentEdit = deletedKeys
+    .filter(({ collection, id }) => tables[collection].getRecord(id))
+    .flatMap(key => listRecordTree(tables, key))
+    .map(({ collection, id }) => tables[collection].getEntry(id)!)
+    .some(({ record, syncState }) => syncState !== 'synced' && !record.deleted);
+  if (hasUnsentEdit) {
+    publishSyncNotice(
+      context,
+      'info',
+      'Something you edited had been deleted on another device.',
+    );
+  }
 }
 
 export function announceRemoval(context: SyncContext, groupName: string): void {
-  announce(context, 'info', `“${groupName}” is no longer shared with you.`);
+  publishSyncNotice(
+    context,
+    'info',
+    `“${groupName}” is no longer shared with you.`,
+  );
 }

@@ -9,7 +9,7 @@ import type { Timestamp } from 'src/types/common';
 import type { SyncProgress } from 'src/types/sync';
 import { discardRefusedEntries } from './discardRefusedEntries';
 import { createLiveUpdates } from './liveUpdates';
-import { assertRunning } from './sendRequest';
+import { assertConnected } from './sendRequest';
 import type { SyncContext, SyncServiceContext } from './syncContext';
 import { loadSyncCursors } from './syncCursors';
 import { announceRefusals } from './syncNotices';
@@ -116,7 +116,7 @@ export function createSyncSession(
     } else {
       await runRecordPass(context, groupIds);
     }
-    assertRunning(context);
+    assertConnected(context);
   }
 
   function recordSuccess(): void {

@@ -1,5 +1,5 @@
 import { createTestAccount, setServerPremium } from 'dev/accounts/testAccounts';
-import { disableNetwork } from 'firebase/firestore';
+import { disableNetwork, setLogLevel } from 'firebase/firestore';
 import {
   addAssignee,
   addIssue,
@@ -15,6 +15,9 @@ import {
   launchEmulatorDevice,
   setMembership,
 } from './emulatorDevices';
+
+// The SDK logs each write that the rules deny.
+beforeAll(() => setLogLevel('silent'));
 
 afterEach(closeEmulatorDevices);
 

@@ -1,12 +1,12 @@
 import type { TestAccount } from 'dev/accounts/testAccounts';
 import { adminFirestore } from 'dev/emulators/admin';
 import { createSyncGateway } from 'src/adapters/firebase/syncGateway';
-import { getMembershipId } from 'src/domain/sharing';
 import type { Membership } from 'src/types/sharing';
 import {
   closeClients,
   createSignedInClient,
 } from 'test/firebase/support/testClients';
+import { createMembership } from 'test/support/memberships';
 import { launchSyncDevice, type SyncDevice } from 'test/sync/syncDevice';
 
 const runningDevices: SyncDevice[] = [];
@@ -31,8 +31,6 @@ export async function setMembership(
   { userId }: TestAccount,
   fields: Pick<Membership, 'role' | 'status'>,
 ) {
-  const id = getMembershipId(groupId, userId);
-  await adminFirestore
-    .doc(`memberships/${id}`)
-    .set({ id, groupId, userId, ...fields });
+  const membership = createMembership({ groupId, userId, ...fields });
+  await adminFirestore.doc(`memberships/${membership.id}`).set(membership);
 }

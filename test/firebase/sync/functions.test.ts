@@ -1,5 +1,6 @@
 import { adminFirestore } from 'dev/emulators/admin';
 import { randomUUID } from 'node:crypto';
+import { asyncNoop } from 'es-toolkit';
 import { createTestAccount } from 'dev/accounts/testAccounts';
 import { addIssue, addProject } from 'dev/sampleData/builders';
 import { TOMBSTONE_RETENTION_MS } from 'src/domain/limits';
@@ -84,9 +85,7 @@ it('purges an expired project with its issues, photos and media', async () => {
     createPhoto(),
   );
   await phone.sync.syncNow();
-  await adminFirestore.runTransaction(transaction =>
-    writeMedia(transaction, photo, Buffer.from('original')),
-  );
+  await writeMedia(photo, Buffer.from('original'), asyncNoop);
   await groupReference
     .collection('projects')
     .doc(project.id)
@@ -98,7 +97,11 @@ it('purges an expired project with its issues, photos and media', async () => {
   await runPurge();
 
   const collections = await groupReference.listCollections();
-  expect(collections.map(({ id }) => id).sort()).toEqual(['changes', 'sync']);
+  expect(collections.map(({ id }) => id).sort()).toEqual([
+    'changes',
+    'purgeMarkers',
+    'sync',
+  ]);
   expect(
     await adminFirestore.runTransaction(transaction =>
       readMedia(transaction, photo),
