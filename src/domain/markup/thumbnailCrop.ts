@@ -1,5 +1,4 @@
 import { clamp } from 'es-toolkit';
-import type { Size } from 'src/types/common';
 import type { PhotoContent } from 'src/types/records';
 import type { Rect } from './geometry';
 

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ChipRow } from 'src/components/ChipRow';
 import { FilterChip } from 'src/components/FilterChip';
@@ -41,7 +41,8 @@ export function SuggestingField({
   // Only typing narrows the suggestions, so a chosen or carried-over value can
   // be replaced with one tap.
   const [typedText, setTypedText] = useState('');
-  const canSuggest = isOpen && !readOnly;
+  // Deferred, so that ranking a large group does not delay the camera.
+  const canSuggest = useDeferredValue(isOpen && !readOnly, false);
   const rankedSuggestions = useMemo(
     () =>
       canSuggest
