@@ -23,7 +23,7 @@ function listUnavailableValues(name: string, value: unknown): string[] {
     return value === undefined ? [name] : [];
   }
   if (!('__workletHash' in value)) {
-    return [name];
+    return [`${name} (${value.name})`];
   }
   const closure = '__closure' in value ? (value.__closure as object) : {};
   return Object.entries(closure).flatMap(([key, captured]) =>

@@ -71,7 +71,11 @@ export function SuggestingField({
         }}
       />
       {suggestions.length > 0 && (
-        <ChipRow label={`Suggested ${label.toLowerCase()}s`}>
+        // The key scrolls back to the start when the best suggestion changes.
+        <ChipRow
+          key={suggestions[0].searchText}
+          label={`Suggested ${label.toLowerCase()}s`}
+        >
           {suggestions.map(suggestion => (
             <FilterChip
               key={suggestion.searchText}
