@@ -1,11 +1,15 @@
 import * as serviceFactory from 'src/services/createServices';
+import type { Adapters } from 'src/types/adapters';
 import { loadDraftContext, type DraftContext } from './draftContext';
 import { openProject, renderApp } from './renderApp';
 
 /** Launches the app and opens the issue list of the context's project. */
-export async function renderIssueList(context: DraftContext) {
+export async function renderIssueList(
+  context: DraftContext,
+  overrides?: Partial<Adapters>,
+) {
   const createServices = jest.spyOn(serviceFactory, 'createServices');
-  await renderApp(context);
+  await renderApp(context, overrides);
   const services: serviceFactory.Services =
     createServices.mock.results[0].value;
   createServices.mockRestore();

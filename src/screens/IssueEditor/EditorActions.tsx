@@ -37,6 +37,33 @@ export function NewIssueActions({
   );
 }
 
+const STEP_BUTTON_PROPS = {
+  previous: { icon: 'chevron-left', label: 'Previous issue' },
+  next: { icon: 'chevron-right', label: 'Next issue' },
+} as const;
+
+interface StepButtonProps {
+  direction: keyof typeof STEP_BUTTON_PROPS;
+  /** Undefined at the end of the list. */
+  issueId: string | undefined;
+  onStep(issueId: string): void;
+}
+
+function StepButton({
+  direction,
+  issueId,
+  onStep,
+}: StepButtonProps): ReactElement {
+  return (
+    <RoundButton
+      {...STEP_BUTTON_PROPS[direction]}
+      variant="large"
+      isDisabled={!issueId}
+      onPress={() => issueId && onStep(issueId)}
+    />
+  );
+}
+
 interface ExistingIssueActionsProps {
   position: ListPosition;
   isSaving: boolean;
@@ -57,12 +84,10 @@ export function ExistingIssueActions({
   return (
     <ActionBar>
       {label !== null && (
-        <RoundButton
-          variant="large"
-          icon="chevron-left"
-          label="Previous issue"
-          isDisabled={!previousIssueId}
-          onPress={() => previousIssueId && onStep(previousIssueId)}
+        <StepButton
+          direction="previous"
+          issueId={previousIssueId}
+          onStep={onStep}
         />
       )}
       {onSave ? (
@@ -79,13 +104,7 @@ export function ExistingIssueActions({
         </Typography>
       )}
       {label !== null && (
-        <RoundButton
-          variant="large"
-          icon="chevron-right"
-          label="Next issue"
-          isDisabled={!nextIssueId}
-          onPress={() => nextIssueId && onStep(nextIssueId)}
-        />
+        <StepButton direction="next" issueId={nextIssueId} onStep={onStep} />
       )}
     </ActionBar>
   );

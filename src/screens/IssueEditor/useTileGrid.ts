@@ -8,7 +8,7 @@ export const TILE_GAP = SPACING.sm;
 export function useTileGrid(): { columnCount: number; tileSize: number } {
   const { width } = useWindowDimensions();
   const phoneColumnCount = useIsNarrowLayout() ? 3 : 4;
-  const columnCount = width < SIZES.maxColumnWidth ? phoneColumnCount : 5;
+  const columnCount = width < SIZES.maxColumnWidth ? phoneColumnCount : 6;
   const rowWidth = Math.min(width, SIZES.maxColumnWidth) - 2 * GUTTER;
   const tileSize = Math.floor((rowWidth + TILE_GAP) / columnCount) - TILE_GAP;
   return { columnCount, tileSize };

@@ -4,7 +4,7 @@ import type { Workspace } from 'src/store/workspace';
 import type { DraftTarget, IssueDraft } from 'src/types/draft';
 import type { Issue, IssueFields, PhotoContent } from 'src/types/records';
 
-const DEFAULT_FIELDS: IssueFields = {
+export const DEFAULT_ISSUE_FIELDS: IssueFields = {
   title: '',
   description: null,
   location: null,
@@ -73,8 +73,12 @@ export function getDraftContent(
   const issue = getIssue(workspace, issueId);
   const entry = workspace.records.tables.issues.getEntry(issueId);
   const baseFields = issue
-    ? pick(issue, Object.keys(DEFAULT_FIELDS) as (keyof IssueFields)[])
-    : { ...DEFAULT_FIELDS, ...target.initialFields, ...draft?.fallbackFields };
+    ? pick(issue, Object.keys(DEFAULT_ISSUE_FIELDS) as (keyof IssueFields)[])
+    : {
+        ...DEFAULT_ISSUE_FIELDS,
+        ...target.initialFields,
+        ...draft?.fallbackFields,
+      };
   const savedPhotos = issue ? listPhotos(workspace, issueId) : [];
   return {
     issue,
