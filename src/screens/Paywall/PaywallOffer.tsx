@@ -33,7 +33,7 @@ export function PaywallOffer({
   const { platform } = useServices().adapters.system;
   const isWide = useIsWideLayout();
   // On a narrow layout the benefits fill the screen, so the plans come first.
-  const isNarrow = useIsNarrowLayout();
+  const isNarrow = useIsNarrowLayout() && !isWide;
   const reasonMessage = REASON_MESSAGES[reason];
   const { plans, errorMessage, loadPlans } = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();

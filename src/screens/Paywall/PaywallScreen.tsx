@@ -6,7 +6,6 @@ import { Header } from 'src/components/Header';
 import { Screen } from 'src/components/Screen';
 import { Typography } from 'src/components/Typography';
 import { useIsPremium } from 'src/hooks/useAppState';
-import { SPACING } from 'src/theme/tokens';
 import type { ScreenProps } from 'src/types/navigation';
 import { PaywallOffer } from './PaywallOffer';
 import { PaywallOutcome, type OutcomeName } from './PaywallOutcome';
@@ -78,5 +77,5 @@ export function PaywallScreen({
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { marginRight: -SPACING.sm },
+  restoreButton: { paddingRight: 0 },
 });

@@ -19,5 +19,5 @@ export function getNothingToRestoreMessage(platform: PlatformName): string {
 }
 
 export function getRenewalTerms(platform: PlatformName): string {
-  return `Charged to your ${STORE_DETAILS[platform].name} account. It renews automatically unless you cancel there at least 24 hours before the period ends.`;
+  return `Charged to your ${STORE_DETAILS[platform].name} account. Renews unless cancelled at least 24 hours beforehand.`;
 }
