@@ -28,7 +28,7 @@ const READ_CONTROLS = [
   /^(Back|Close|Group options|List options|Assignees|Leave group)$/,
   /^(Report|One report per assignee|Recent reports)$/,
   /^(All|Overdue|Not complete|Complete|Assigned to|Not assigned)(,|…)/,
-  /^(Search|Sort by)/,
+  /^(Search|Sort by|Next issue|Previous issue)/,
   /^(Level 2,|#\d|Photo \d)/,
 ];
 
