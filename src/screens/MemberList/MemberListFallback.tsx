@@ -23,7 +23,7 @@ export function MemberListFallback({
         icon="wifi"
         tone="warning"
         title="You are offline"
-        message="Members will appear here when you have a connection. The rest of the group works as usual."
+        message="Members will appear here when you have a connection. Everything else still works."
       />
     );
   }

@@ -32,8 +32,8 @@ export function MemberListScreen({
         <ScrollContent>
           <EmptyState
             icon="user-group"
-            title="This group is only on this device"
-            message="Sign in and move it to your account to share it."
+            title="Only on this device"
+            message="To share this group, sign in and move it to your account."
           >
             <Button
               label="Open Settings"

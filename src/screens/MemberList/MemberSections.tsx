@@ -43,7 +43,8 @@ export function MemberSections({
         <Section title="Pending invitations">
           <ListCard>{invitations.map(renderRow)}</ListCard>
           <Typography variant="secondary" color="mutedForeground">
-            An invitation appears on their Groups screen. No e-mail is sent.
+            No e-mail is sent. They will see the invitation on their Groups
+            screen.
           </Typography>
         </Section>
       )}
