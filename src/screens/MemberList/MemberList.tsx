@@ -45,7 +45,7 @@ export function MemberList({ group }: { group: Group }): ReactElement {
         {(!isOnline || hasFailed) && (
           <Banner
             tone="warning"
-            icon="wifi"
+            icon="link-slash"
             title="You are offline"
             message="This list may be out of date. Connect to invite or change members."
           />

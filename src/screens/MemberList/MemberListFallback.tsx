@@ -20,7 +20,7 @@ export function MemberListFallback({
   if (!isOnline) {
     return (
       <EmptyState
-        icon="wifi"
+        icon="link-slash"
         tone="warning"
         title="You are offline"
         message="Members will appear here when you have a connection. Everything else still works."
