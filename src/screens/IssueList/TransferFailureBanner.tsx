@@ -34,7 +34,7 @@ export function TransferFailureBanner({
         tone="error"
         icon="cloud-arrow-up"
         title={`${formatCount(uploadCount, 'photo')} failed to upload`}
-        message="Safe here, but not yet on your other devices."
+        message="Still safe on this device."
         action={action}
       />
     );

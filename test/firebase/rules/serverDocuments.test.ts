@@ -3,6 +3,7 @@ import { setUpRules, SIGNED_IN_ACTORS } from './rulesEnvironment';
 
 const PRIVATE_PATHS = [
   'purchases/{userId}',
+  'billingAccounts/{userId}',
   'invitationLimits/{userId}',
   'media/{groupId}/mediaChunks/photo_0',
   'groups/{groupId}/issueCounters/project',
