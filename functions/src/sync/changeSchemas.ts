@@ -27,7 +27,7 @@ const sequenceSchema = yup
   .integer()
   .max(MAX_SEQUENCE_NUMBER)
   .required();
-const edgeSchema = yup.number().integer().min(1).max(MAX_PHOTO_EDGE).required();
+const edgeSchema = yup.number().min(1).max(MAX_PHOTO_EDGE).required();
 
 const baseFields = {
   id: idSchema,

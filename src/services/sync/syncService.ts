@@ -11,12 +11,9 @@ import type { Unsubscribe } from 'src/types/common';
 import type { SyncStatus } from 'src/types/sync';
 import type { SyncServiceContext } from './syncContext';
 import { createSyncSession, type SyncSession } from './syncSession';
-import {
-  countUnsentEntries,
-  getLocalStatus,
-  getSessionStatus,
-} from './syncStatus';
+import { getLocalStatus, getSessionStatus } from './syncStatus';
 import { startSyncTriggers } from './syncTriggers';
+import { createUnsentCounter } from './unsentCounter';
 import {
   listRefusedEntries,
   listUnsentEntries,
@@ -53,13 +50,13 @@ export function createSyncService(context: SyncServiceContext): SyncService {
 
   function startSession(workspace: Workspace): Unsubscribe {
     const session = createSyncSession(context, workspace);
-    let unsentCounts = countUnsentEntries(workspace);
+    const unsentCounter = createUnsentCounter(workspace);
 
     function updateStatus(): void {
       status.setState(
         getSessionStatus({
           ...session.activity.getState(),
-          ...unsentCounts,
+          ...unsentCounter.getCounts(),
           isPremium: isPremium(stores),
           isConnected: adapters.network.isConnected(),
         }),
@@ -71,8 +68,8 @@ export function createSyncService(context: SyncServiceContext): SyncService {
       session.activity.subscribe(updateStatus),
       stores.session.subscribe(updateStatus),
       adapters.network.subscribe(updateStatus),
-      workspace.records.subscribe(() => {
-        unsentCounts = countUnsentEntries(workspace);
+      workspace.records.subscribe(({ changedKeys }) => {
+        unsentCounter.applyChanges(changedKeys);
         updateStatus();
       }),
       startSyncTriggers(context, workspace, session),

@@ -3,21 +3,11 @@ import type { Session } from 'src/store/session';
 import type { Workspace } from 'src/store/workspace';
 import type { SyncPhase, SyncStatus } from 'src/types/sync';
 import type { SyncActivity } from './syncSession';
-import { listUnsentEntries } from './unsentEntries';
-
-export type UnsentCounts = Pick<SyncStatus, 'waitingCount' | 'refusedCount'>;
+import type { UnsentCounts } from './unsentCounter';
 
 interface SyncConditions extends SyncActivity, UnsentCounts {
   isPremium: boolean;
   isConnected: boolean;
-}
-
-export function countUnsentEntries(workspace: Workspace): UnsentCounts {
-  const entries = listUnsentEntries(workspace);
-  const refusedCount = entries.filter(
-    ({ entry }) => entry.syncState === 'failed',
-  ).length;
-  return { waitingCount: entries.length - refusedCount, refusedCount };
 }
 
 function getPhase(conditions: SyncConditions): SyncPhase {

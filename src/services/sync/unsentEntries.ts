@@ -32,19 +32,23 @@ function hasVisibleParent(
 }
 
 /**
- * Lists the dirty and the failed entries, parents first. An entry beneath a
- * deleted ancestor is left out: it is never sent, and is purged with the ancestor.
+ * True for a dirty or failed entry, unless it is beneath a deleted ancestor.
+ * Such an entry is never sent, and is purged with the ancestor.
  */
+export function isUnsent(
+  workspace: Workspace,
+  { record, syncState }: EntryOf<CollectionName>,
+): boolean {
+  return syncState !== 'synced' && hasVisibleParent(workspace, record);
+}
+
+/** Parents precede their children. */
 export function listUnsentEntries(workspace: Workspace): UnsentEntry[] {
   return COLLECTION_NAMES.flatMap(collection => {
     const entries: EntryOf<CollectionName>[] =
       workspace.records.tables[collection].listEntries();
     return entries
-      .filter(
-        entry =>
-          entry.syncState !== 'synced' &&
-          hasVisibleParent(workspace, entry.record),
-      )
+      .filter(entry => isUnsent(workspace, entry))
       .map(entry => ({
         collection,
         id: entry.record.id,
