@@ -39,6 +39,12 @@ async function captureStatus(app: PreviewApp, name: string, text: RegExp) {
   await captureState(app, `settings-sync-${name}`);
 }
 
+test('sync: off', async ({ app }) => {
+  await app.launch();
+  await app.pressButton('Settings');
+  await captureState(app, 'settings-sync-off');
+});
+
 test('sync: up to date, then paused', async ({ app }) => {
   await launchSyncedSample(app);
   await captureStatus(app, 'up-to-date', /^Up to date/);

@@ -101,7 +101,7 @@ export async function purgeTombstones(
         TOMBSTONE_PAGE_SIZE,
       );
       for (const tombstone of tombstones) {
-        // The cutoff comes first, so that no device misses a deletion unawares.
+        // The cutoff comes first, so that a concurrent pull detects the purge.
         await recordPurge(storage, tombstone);
         await deleteRecordTree(storage, collection, tombstone);
       }

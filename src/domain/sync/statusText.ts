@@ -46,7 +46,7 @@ export function describeSyncStatus(status: SyncStatus, now: Timestamp): string {
   const timeText = lastSyncAt === null ? null : formatSyncTime(lastSyncAt, now);
   switch (status.phase) {
     case 'off':
-      return 'Off · carry on from any device with Premium';
+      return 'Off · Premium syncs your devices';
     case 'paused':
       return 'Paused — premium required';
     case 'offline':

@@ -22,6 +22,7 @@ export function RefusedChangesBanner({
     <>
       <Banner
         tone="error"
+        icon="circle-info"
         message="Refused changes stay on this device. In a shared group, ask its owner for edit access, then retry."
         action={{
           label: 'Discard changes',

@@ -27,7 +27,7 @@ export interface SyncService {
   start(): Unsubscribe;
   /**
    * Also retries refused records. Rejects with an AppError unless everything
-   * was pushed and pulled.
+   * was pushed and every group that is not paused was pulled.
    */
   syncNow(): Promise<void>;
   /** Reverts the refused records to what the server has. */
