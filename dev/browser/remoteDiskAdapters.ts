@@ -1,5 +1,9 @@
-import { createLoggedStorage } from 'dev/standIns/loggedStorage';
+import {
+  createLoggedStorage,
+  type StorageOperation,
+} from 'dev/standIns/loggedStorage';
 import type { DiskAdapters } from 'dev/standIns/simulatedFaults';
+import type { KeyValueStorage } from 'src/types/device';
 import type { DeviceClient } from './deviceClient';
 
 export interface Directories {
@@ -23,6 +27,26 @@ export function createRemoteDiskAdapters(
     return `/data${segments.map(encodeURIComponent).join('/')}`;
   }
 
+  // The writes of one task share a request, which ends before the next paint.
+  function openStorage(storageId: string): KeyValueStorage {
+    const pendingOperations: StorageOperation[] = [];
+    return createLoggedStorage(
+      callProcedureSync('readLog', storageId),
+      operation => {
+        if (pendingOperations.length === 0) {
+          queueMicrotask(() =>
+            callProcedureSync(
+              'appendOperations',
+              storageId,
+              pendingOperations.splice(0),
+            ),
+          );
+        }
+        pendingOperations.push(operation);
+      },
+    );
+  }
+
   return {
     files: {
       documentDirectory,
@@ -41,10 +65,7 @@ export function createRemoteDiskAdapters(
       setExcludedFromBackup: bindProcedure('setExcludedFromBackup'),
       getFreeByteCount: bindProcedure('getFreeByteCount'),
     },
-    openStorage: storageId =>
-      createLoggedStorage(callProcedureSync('readLog', storageId), operation =>
-        callProcedureSync('appendOperation', storageId, operation),
-      ),
+    openStorage,
     imageResizer: { resizeImage: bindProcedure('resizeImage') },
     imageFlattener: { flattenImage: bindProcedure('flattenImage') },
     pdfConverter: {

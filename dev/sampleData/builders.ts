@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_ISSUE_FIELDS } from 'src/services/drafts/draftContent';
 import type { ServiceContext } from 'src/services/serviceContext';
 import type {
   Assignee,
@@ -60,13 +61,8 @@ export function addIssue(
   fields: Partial<IssueFields> = {},
 ): Issue {
   return actions.createIssue(projectId, {
+    ...DEFAULT_ISSUE_FIELDS,
     title: 'Crack in plaster',
-    description: null,
-    location: null,
-    priority: 'medium',
-    status: 'open',
-    dueDate: null,
-    assigneeId: null,
     ...fields,
   });
 }

@@ -21,7 +21,7 @@ export function createNodeDevice(
       files,
       openStorage: storageId =>
         createLoggedStorage(storageLog.readLog(storageId), operation =>
-          storageLog.appendOperation(storageId, operation),
+          storageLog.appendOperations(storageId, [operation]),
         ),
       imageResizer: createSharpResizer(files.cacheDirectory),
       imageFlattener: createSharpFlattener(files.cacheDirectory),

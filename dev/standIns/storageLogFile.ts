@@ -3,7 +3,7 @@ import type { StorageOperation } from './loggedStorage';
 
 export interface StorageLog {
   readLog(storageId: string): StorageOperation[];
-  appendOperation(storageId: string, operation: StorageOperation): void;
+  appendOperations(storageId: string, operations: StorageOperation[]): void;
 }
 
 /** Keeps each storage as JSON lines at the path that MMKV uses. */
@@ -21,7 +21,10 @@ export function createStorageLogFile(documentDirectory: string): StorageLog {
         : [];
       return lines.slice(0, -1).map(line => JSON.parse(line));
     },
-    appendOperation: (storageId, operation) =>
-      appendFileSync(getPath(storageId), `${JSON.stringify(operation)}\n`),
+    appendOperations: (storageId, operations) =>
+      appendFileSync(
+        getPath(storageId),
+        operations.map(operation => `${JSON.stringify(operation)}\n`).join(''),
+      ),
   };
 }

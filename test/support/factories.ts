@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_ISSUE_FIELDS } from 'src/services/drafts/draftContent';
 import type { Issue, Photo } from 'src/types/records';
 
 // Plain records for testing pure functions. dev/sampleData/builders.ts creates
@@ -14,13 +15,8 @@ export function createIssue(overrides: Partial<Issue> = {}): Issue {
     groupId: randomUUID(),
     projectId: randomUUID(),
     number: 1,
+    ...DEFAULT_ISSUE_FIELDS,
     title: 'Crack in plaster',
-    description: null,
-    location: null,
-    priority: 'medium',
-    status: 'open',
-    dueDate: null,
-    assigneeId: null,
     completedAt: null,
     createdBy: 'local',
     ...overrides,

@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from 'src/components/Badge';
 import { Card } from 'src/components/Card';
 import { IconTile } from 'src/components/IconTile';
@@ -10,6 +11,7 @@ import { useToday } from 'src/hooks/useAppState';
 import { useIsGroupPaused, useRecords, useRole } from 'src/hooks/useWorkspace';
 import { getProjectCounts } from 'src/store/issueCounts';
 import { listProjects } from 'src/store/queries';
+import { SPACING } from 'src/theme/tokens';
 import type { Group } from 'src/types/records';
 
 interface GroupCardProps {
@@ -54,12 +56,12 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
           isPaused ? ', paused' : ''
         }`}
         trailing={
-          <>
+          <View style={styles.badges}>
             {isPaused && <Badge label="Paused" icon="pause" tone="warning" />}
             {overdueCount > 0 && (
               <Badge label={overdueLabel} icon="clock" tone="error" />
             )}
-          </>
+          </View>
         }
         hasChevron
         onPress={onPress}
@@ -67,3 +69,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  badges: { alignItems: 'flex-end', gap: SPACING.xs },
+});

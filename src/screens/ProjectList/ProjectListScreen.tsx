@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Banner } from 'src/components/Banner';
 import { Button } from 'src/components/Button';
-import { CardGrid } from 'src/components/CardGrid';
 import { EmptyState } from 'src/components/EmptyState';
 import { FloatingButton } from 'src/components/FloatingButton';
 import { Header } from 'src/components/Header';
@@ -17,8 +16,8 @@ import { getGroup, listProjects } from 'src/store/queries';
 import { LOCAL_WORKSPACE_ID } from 'src/store/workspace';
 import type { ScreenProps } from 'src/types/navigation';
 import { GroupMenu } from './GroupMenu';
-import { ProjectCard } from './ProjectCard';
 import { ProjectFormSheet } from './ProjectFormSheet';
+import { ProjectGrid } from './ProjectGrid';
 
 export function ProjectListScreen({
   navigation,
@@ -36,6 +35,14 @@ export function ProjectListScreen({
     return null;
   }
   const canEdit = role !== 'viewer';
+  const pausedBanner = isPaused ? (
+    <Banner
+      tone="warning"
+      icon="pause"
+      title="Sharing is paused"
+      message="The owner's premium has ended. You keep your copy, and it will sync again when they renew."
+    />
+  ) : null;
 
   function openForm(): void {
     runWithinLimit({ kind: 'projects', groupId }, () => setIsFormOpen(true));
@@ -71,26 +78,15 @@ export function ProjectListScreen({
         )}
         <GroupMenu group={group} isOwner={role === 'owner'} />
       </Header>
-      <ScrollContent isFullWidth hasFloatingButton={projects.length > 0}>
-        {isPaused && (
-          <Banner
-            tone="warning"
-            icon="pause"
-            title="Sharing is paused"
-            message="The owner's premium has ended. You keep your copy, and it will sync again when they renew."
-          />
-        )}
-        {projects.length > 0 ? (
-          <CardGrid>
-            {projects.map(project => (
-              <ProjectCard
-                key={project.id}
-                project={project}
-                canEdit={canEdit}
-              />
-            ))}
-          </CardGrid>
-        ) : (
+      {projects.length > 0 ? (
+        <ProjectGrid
+          projects={projects}
+          canEdit={canEdit}
+          header={pausedBanner}
+        />
+      ) : (
+        <ScrollContent>
+          {pausedBanner}
           <EmptyState
             icon="layer-group"
             title="No projects yet"
@@ -104,8 +100,8 @@ export function ProjectListScreen({
               <Button label="New project" icon="plus" onPress={openForm} />
             )}
           </EmptyState>
-        )}
-      </ScrollContent>
+        </ScrollContent>
+      )}
       {canEdit && projects.length > 0 && (
         <FloatingButton label="New project" icon="plus" onPress={openForm} />
       )}
