@@ -25,7 +25,9 @@ export function RestoreFailureScreen({
           icon={isNewerFormat ? 'circle-arrow-up' : 'triangle-exclamation'}
           tone={isNewerFormat ? 'info' : 'warning'}
           title={isNewerFormat ? 'Update needed' : 'The restore did not finish'}
-          message={`${getUserMessage(error)} Nothing in the backup has changed.`}
+          message={`${getUserMessage(
+            error,
+          )} Nothing in the backup has changed.`}
         >
           {!isNewerFormat && (
             <Button label="Try again" icon="rotate-right" onPress={onRetry} />

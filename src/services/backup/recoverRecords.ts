@@ -2,6 +2,7 @@ import type { Workspace } from 'src/store/workspace';
 import type { FileSystem } from 'src/types/device';
 import { listBackup } from './backupFiles';
 import { importEntry } from './importSnapshot';
+import { isEntryItem } from './snapshotFormat';
 import { loadSnapshot } from './snapshotReader';
 
 /**
@@ -22,9 +23,8 @@ export async function recoverRecords(
   }
   const keySet = new Set(keys);
   const { items } = await loadSnapshot(files, listing);
-  for (const item of items) {
-    const isEntry = item.kind !== 'memberships' && item.kind !== 'reports';
-    if (isEntry && keySet.has(`${item.kind}:${item.value.record.id}`)) {
+  for (const item of items.filter(isEntryItem)) {
+    if (keySet.has(`${item.kind}:${item.value.record.id}`)) {
       importEntry(workspace, item);
     }
   }

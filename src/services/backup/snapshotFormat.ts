@@ -46,6 +46,10 @@ export interface Snapshot {
   isIntact: boolean;
 }
 
+export function isEntryItem(item: SnapshotItem): item is EntryItem {
+  return item.kind !== 'memberships' && item.kind !== 'reports';
+}
+
 function parseHeader(line: string): SnapshotHeader | null {
   const value = parseJson(line);
   if (!isPlainObject(value)) {

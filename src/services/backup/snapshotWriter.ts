@@ -6,7 +6,12 @@ import { FORMAT_VERSION } from 'src/store/jsonStorage';
 import type { Workspace } from 'src/store/workspace';
 import type { Timestamp } from 'src/types/common';
 import type { FileSystem } from 'src/types/device';
-import type { EntryItem, SnapshotHeader, SnapshotItem } from './snapshotFormat';
+import {
+  isEntryItem,
+  type EntryItem,
+  type SnapshotHeader,
+  type SnapshotItem,
+} from './snapshotFormat';
 
 /** The characters that are serialised between two awaited writes. */
 const CHUNK_LENGTH = 64_000;
@@ -15,8 +20,6 @@ const CHUNK_LENGTH = 64_000;
 interface Section {
   groupId: string;
   items: SnapshotItem[];
-  updatedAt: Timestamp;
-  isFullySynced: boolean;
 }
 
 interface WrittenSection extends Section {
@@ -35,6 +38,17 @@ function isOnServer({ record, syncState }: EntryItem['value']): boolean {
   return syncState === 'synced' && !isUploadPending;
 }
 
+function listEntries({ items }: Section): EntryItem['value'][] {
+  return items.filter(isEntryItem).map(item => item.value);
+}
+
+function getLastEditTime(section: Section): Timestamp {
+  return listEntries(section).reduce(
+    (time, { record }) => Math.max(time, record.updatedAt),
+    0,
+  );
+}
+
 // Entries are immutable, so this synchronous pass fixes the snapshot's content.
 function collectSections(workspace: Workspace): Section[] {
   const sections = new Map<string, Section>();
@@ -43,12 +57,10 @@ function collectSections(workspace: Workspace): Section[] {
       const groupId = getGroupId(value.record);
       let section = sections.get(groupId);
       if (!section) {
-        section = { groupId, items: [], updatedAt: 0, isFullySynced: true };
+        section = { groupId, items: [] };
         sections.set(groupId, section);
       }
       section.items.push({ kind, value });
-      section.updatedAt = Math.max(section.updatedAt, value.record.updatedAt);
-      section.isFullySynced &&= isOnServer(value);
     });
   }
   for (const value of Object.values(workspace.memberships.getState())) {
@@ -82,10 +94,16 @@ function omitSections(
   sections: WrittenSection[],
   excessByteCount: number,
 ): WrittenSection[] {
+  if (excessByteCount <= 0) {
+    return sections;
+  }
   const omittedSections = new Set<WrittenSection>();
   let omittedByteCount = 0;
-  for (const section of sortBy(sections, ['updatedAt'])) {
-    if (section.isFullySynced && omittedByteCount < excessByteCount) {
+  for (const section of sortBy(sections, [getLastEditTime])) {
+    if (
+      omittedByteCount < excessByteCount &&
+      listEntries(section).every(isOnServer)
+    ) {
       omittedSections.add(section);
       omittedByteCount += section.byteCount;
     }
