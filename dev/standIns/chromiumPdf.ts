@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import { pathToFileURL } from 'node:url';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium, type Browser, type Page } from 'playwright-core';
 import { findChromiumPath } from 'dev/chromium';
 import type { PdfFile } from 'src/types/device';
 import type { PaperSize } from 'src/types/settings';
@@ -25,6 +25,8 @@ export function countPdfPages(pdf: Buffer): number {
 /** Launches Chromium on the first conversion. Several devices can share it. */
 export function createChromiumPdf(): ChromiumPdf {
   let browser: Promise<Browser> | undefined;
+  // Like the phones, a conversion reuses a renderer process that is running.
+  const idlePages: Page[] = [];
 
   return {
     async convertHtml(html, paperSize, outputDirectory) {
@@ -32,7 +34,7 @@ export function createChromiumPdf(): ChromiumPdf {
       const htmlPath = `${basePath}.html`;
       const path = `${basePath}.pdf`;
       browser ??= chromium.launch({ executablePath: findChromiumPath() });
-      const page = await (await browser).newPage();
+      const page = idlePages.pop() ?? (await (await browser).newPage());
       try {
         await fs.writeFile(htmlPath, html);
         await page.goto(pathToFileURL(htmlPath).href, { timeout: 0 });
@@ -41,9 +43,13 @@ export function createChromiumPdf(): ChromiumPdf {
           format: paperSize,
           printBackground: true,
         });
+        await page.goto('about:blank');
+        idlePages.push(page);
         return { path, pageCount: countPdfPages(pdf) };
-      } finally {
+      } catch (error) {
         await page.close();
+        throw error;
+      } finally {
         await fs.rm(htmlPath, { force: true });
       }
     },

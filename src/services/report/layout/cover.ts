@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { clamp, compact } from 'es-toolkit';
+import { clamp, compact, uniq } from 'es-toolkit';
 import { escape as escapeHtml } from 'html-escaper';
 import {
   describeIssueRange,
@@ -79,7 +79,7 @@ function createTitles(
   width: number,
 ): Block {
   const isNameShort = measureText(project.name, 'display') <= width;
-  const site = joinIsolated([groupName, project.siteAddress]);
+  const site = joinIsolated(uniq([groupName, project.siteAddress]));
   return stackBlocks([
     padBlock(createText(options.title, 'title', width, 'primary'), 0, 4),
     createText(project.name, isNameShort ? 'display' : 'headline', width),

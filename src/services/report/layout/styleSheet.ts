@@ -16,6 +16,8 @@ html {
 }
 .page { position: relative; overflow: hidden; white-space: pre-wrap; overflow-wrap: anywhere; }
 .page + .page { page-break-before: always; }
+/* Skips the layout that precedes printing. The cover still loads every font. */
+@media screen { .page + .page { content-visibility: auto; } }
 main, p { unicode-bidi: plaintext; }
 main > *, footer { text-align: left; }
 footer { position: absolute; bottom: 0; }
