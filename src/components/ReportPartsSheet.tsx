@@ -44,8 +44,8 @@ export function ReportPartsSheet({
           <ListRow
             key={part.number}
             leading={<IconTile icon={icon} />}
-            title={`Part ${part.number} · ${describeIssueRange(part)}`}
-            subtitle={describeSize([part])}
+            title={`Part ${part.number}`}
+            subtitle={`${describeIssueRange(part)}\n${describeSize([part])}`}
             trailing={
               sharedParts.includes(part) && (
                 <Badge label="Shared" icon="check" tone="primary" />

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from 'src/hooks/useLayout';
 import { SPACING } from 'src/theme/tokens';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -14,12 +15,13 @@ export function SegmentedRow<Value extends string>({
   icon,
   ...controlProps
 }: SegmentedRowProps<Value>): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       icon={icon}
       title={controlProps.label}
       trailing={
-        <View style={styles.control}>
+        <View style={[styles.control, !isNarrow && styles.inline]}>
           <SegmentedControl {...controlProps} />
         </View>
       }
@@ -28,5 +30,6 @@ export function SegmentedRow<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  control: { maxWidth: '100%', marginVertical: -SPACING.xs },
+  control: { maxWidth: '100%' },
+  inline: { marginVertical: -SPACING.xs },
 });

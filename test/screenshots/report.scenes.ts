@@ -107,7 +107,7 @@ test('split report with notices', async ({ app }) => {
   await waitForPreview(app);
   await captureState(app, 'report-notices');
   await app.pressButton('Share');
-  await app.pressButton(/^Part 1/);
+  await app.pressButton(/^Part 1,/);
   await waitForShareRequest(app);
   await captureState(app, 'report-parts');
 });

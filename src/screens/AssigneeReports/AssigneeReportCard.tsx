@@ -103,5 +103,5 @@ const styles = StyleSheet.create({
   },
   details: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  button: { minHeight: SIZES.touchTarget },
+  button: { minHeight: SIZES.touchTarget, marginLeft: 'auto' },
 });

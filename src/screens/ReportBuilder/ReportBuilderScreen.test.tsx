@@ -146,7 +146,7 @@ describe('sending', () => {
     await openReportBuilder(site);
 
     await pressButton('Share');
-    await pressButton(/^Part 2 · Issue 6/);
+    await pressButton(/^Part 2, Issue 6/);
 
     expect((await waitForShare(site)).paths).toEqual([
       expect.stringMatching(/Part 2 of 2\.pdf$/),

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { DiscardGuard } from 'src/components/DiscardGuard';
 import { Header } from 'src/components/Header';
 import { ReportActionBar } from 'src/components/ReportActionBar';
@@ -12,6 +12,7 @@ import { useIsWideLayout } from 'src/hooks/useLayout';
 import { useReportBuild } from 'src/hooks/useReportBuild';
 import { useReportSender, type SendAction } from 'src/hooks/useReportSender';
 import { useSentReports } from 'src/hooks/useSentReports';
+import { createStylesHook } from 'src/theme/theme';
 import { GUTTER, SPACING } from 'src/theme/tokens';
 import type { ScreenProps } from 'src/types/navigation';
 import { ExportCsvButton } from './ExportCsvButton';
@@ -29,6 +30,7 @@ export function ReportBuilderScreen({
   route,
 }: ScreenProps<'ReportBuilder'>): ReactElement | null {
   const { projectId } = route.params;
+  const styles = useStyles();
   const isWide = useIsWideLayout();
   const [tab, setTab] = useState<Tab>('preview');
   const isPreviewVisible = isWide || tab === 'preview';
@@ -67,6 +69,14 @@ export function ReportBuilderScreen({
     }
   }
 
+  const actionBar = (
+    <ReportActionBar
+      busyAction={pendingAction ?? sender.activeRequest?.action}
+      isDisabled={issues.length === 0}
+      onSend={sendReport}
+    />
+  );
+
   return (
     <Screen isSwipeBackEnabled={!hasUnsentInput}>
       <Header
@@ -91,6 +101,7 @@ export function ReportBuilderScreen({
         {(isWide || tab === 'options') && (
           <View style={isWide ? styles.sidePane : styles.mainPane}>
             <OptionsPane form={form} options={options} />
+            {isWide && actionBar}
           </View>
         )}
         {isPreviewVisible && (
@@ -104,11 +115,7 @@ export function ReportBuilderScreen({
           </View>
         )}
       </View>
-      <ReportActionBar
-        busyAction={pendingAction ?? sender.activeRequest?.action}
-        isDisabled={issues.length === 0}
-        onSend={sendReport}
-      />
+      {!isWide && actionBar}
       <ReportPartsSheet sender={sender} />
       <DiscardGuard
         isEnabled={hasUnsentInput}
@@ -118,9 +125,13 @@ export function ReportBuilderScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(colors => ({
   tabs: { paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
   panes: { flex: 1, flexDirection: 'row' },
   mainPane: { flex: 1 },
-  sidePane: { width: 392 },
-});
+  sidePane: {
+    width: 392,
+    borderRightWidth: 1,
+    borderRightColor: colors.divider,
+  },
+}));

@@ -74,12 +74,8 @@ export function SignaturePad({
         style={styles.pad}
       >
         <View style={styles.baseline}>
-          <Typography
-            variant="secondary"
-            color="mutedForeground"
-            allowFontScaling={false}
-          >
-            Sign here with your finger
+          <Typography variant="secondary" color="mutedForeground">
+            Sign here
           </Typography>
         </View>
         <View style={StyleSheet.absoluteFill}>

@@ -39,6 +39,7 @@ export function SignatureSheet({
           <Button
             label="Clear"
             variant="secondary"
+            isExpanded
             isDisabled={isEmpty}
             onPress={clearSignature}
           />
