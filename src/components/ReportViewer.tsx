@@ -93,7 +93,7 @@ const useStyles = createStylesHook(colors => ({
   },
   pageLabel: {
     position: 'absolute',
-    bottom: SPACING.md,
+    bottom: SPACING.xl,
     alignSelf: 'center',
     pointerEvents: 'none',
     paddingHorizontal: SPACING.md,
