@@ -1,6 +1,5 @@
 import { hasErrorCode } from 'src/domain/errors';
 import type { Session } from 'src/store/session';
-import type { Workspace } from 'src/store/workspace';
 import type { SyncPhase, SyncStatus } from 'src/types/sync';
 import type { SyncActivity } from './syncSession';
 import type { UnsentCounts } from './unsentCounter';
