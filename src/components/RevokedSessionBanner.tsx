@@ -15,7 +15,7 @@ export function RevokedSessionBanner(): ReactElement | null {
       tone="warning"
       icon="user-lock"
       title="You have been signed out"
-      message={`The work of ${revokedAccount.email} is safe on this device.`}
+      message="Your work is safe on this device."
       action={{
         label: 'Get it back',
         onPress: () => navigation.navigate('Settings'),

@@ -13,7 +13,7 @@ import { LOCAL_WORKSPACE_ID, loadWorkspace, type Workspace } from './workspace';
 export interface WorkspaceOperations {
   /** The workspace into which the local groups are being moved. */
   moveTargetId: string | null;
-  /** The account that the server has deleted, until its workspace is removed. */
+  /** The account whose workspace is being removed. */
   deletedUserId: string | null;
 }
 

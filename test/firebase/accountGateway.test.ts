@@ -38,6 +38,7 @@ import {
 } from './support/testClients';
 
 afterEach(closeClients);
+afterEach(() => jest.useRealTimers());
 
 function createSignedOutGateway() {
   return createAccountGateway(createSignedOutClient());
@@ -123,6 +124,8 @@ it('names only the password when reauthentication fails', async () => {
 });
 
 it('reports a dropped connection as unreachable', async () => {
+  // After a failed request, the SDK leaves its 30 s timeout running.
+  jest.useFakeTimers();
   const server = createServer(request => request.destroy());
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
   const { port } = server.address() as AddressInfo;

@@ -12,9 +12,6 @@ function suspendRequests(app: PreviewApp, urlPattern: RegExp) {
 }
 
 test('signed out', async ({ app }) => {
-  await app.launch({ notificationPermission: 'denied' });
-  await app.pressButton('Settings');
-  await captureState(app, 'settings-notifications-denied');
   await app.launch();
   await app.pressButton('Settings');
   await captureState(app, 'settings-signed-out');
@@ -121,4 +118,7 @@ test('leaving an account', async ({ app }) => {
   await captureState(app, 'settings-session-ended');
   await app.pressButton(/^Recover your groups/);
   await captureState(app, 'settings-recover-groups');
+  await app.pressButton('Cancel');
+  await app.pressButton(/^Remove your groups/);
+  await captureState(app, 'settings-remove-groups');
 });

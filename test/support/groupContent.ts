@@ -18,6 +18,26 @@ function writeFile(filePath: string, text: string) {
   fs.writeFileSync(filePath, text);
 }
 
+function createReport(groupId: string, projectId: string): Report {
+  return {
+    id: randomUUID(),
+    groupId,
+    projectId,
+    createdAt: 0,
+    filter: { kind: 'all' },
+    searchText: '',
+    title: 'Snagging report',
+    projectName: 'Level 2',
+    scopeLabel: 'All issues',
+    includeCompleted: true,
+    photoSize: 'small',
+    isSigned: false,
+    issueCount: 1,
+    missingPhotoCount: 0,
+    parts: [{ fileName: 'a.pdf', number: 1, pageCount: 2, byteCount: 6 }],
+  };
+}
+
 /** Adds a group with one of every kind of record and file. Files hold text. */
 export function addGroupContent(context: ServiceContext) {
   const workspace = context.stores.workspaces.getActive();
@@ -26,7 +46,7 @@ export function addGroupContent(context: ServiceContext) {
   const issue = addIssue(context, projectId, { assigneeId: assignee.id });
   const photo = context.actions.addPhoto(issue.id, createPhoto());
   const draftPhoto = createPhoto();
-  const report = { id: randomUUID(), groupId, projectId, createdAt: 0 };
+  const report = createReport(groupId, projectId);
 
   workspace.drafts.setItem({
     id: issue.id,
@@ -42,7 +62,7 @@ export function addGroupContent(context: ServiceContext) {
     pickerOpenedAt: null,
     replacementId: null,
   });
-  workspace.reports.setItem(report as Report);
+  workspace.reports.setItem(report);
   workspace.metadata.update({ lastProjectId: projectId });
   writeFile(getOriginalPath(workspace, photo.id), 'original');
   writeFile(getDerivedPath(workspace, photo, 'thumbnail'), 'thumbnail');

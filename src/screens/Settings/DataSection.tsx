@@ -7,12 +7,13 @@ import { formatCount } from 'src/domain/text';
 import { useSession } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
 import { BackupRow } from './BackupRow';
-import { RecoverGroupsRow } from './RecoverGroupsRow';
+import { RevokedGroupsRow } from './RevokedGroupsRow';
 import { SyncRow } from './SyncRow';
 
 export function DataSection(): ReactElement {
   const { move } = useServices().account;
   const { account, revokedAccount } = useSession();
+  const isSessionRevoked = !account && revokedAccount !== null;
   const movableCount = useStore(
     move.state,
     () => move.listMovableGroups().length,
@@ -20,9 +21,8 @@ export function DataSection(): ReactElement {
   return (
     <Section title="Your data">
       <ListCard>
-        {!account && revokedAccount && (
-          <RecoverGroupsRow email={revokedAccount.email} />
-        )}
+        {isSessionRevoked && <RevokedGroupsRow action="recover" />}
+        {isSessionRevoked && <RevokedGroupsRow action="discard" />}
         {movableCount > 0 && (
           <ListRow
             icon="right-to-bracket"

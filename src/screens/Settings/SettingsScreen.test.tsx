@@ -105,3 +105,14 @@ it('recovers the groups of a session that the server ended', async () => {
     await screen.findByRole('button', { name: /^Block A,/ }),
   ).toBeVisible();
 });
+
+it('removes the groups of an ended session on request', async () => {
+  const { adapters, gateway } = await renderPremiumSettings();
+  await act(async () => gateway.setAccount(null));
+
+  await pressButton(/^Remove your groups/);
+  await pressButton('Remove groups');
+  await screen.findByText(/^No groups yet/);
+
+  expect(createStores(adapters).workspaces.listIds()).toEqual(['local']);
+});

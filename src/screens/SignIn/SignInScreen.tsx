@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ActionBar } from 'src/components/ActionBar';
-import { Banner } from 'src/components/Banner';
+import { Banner, type BannerProps } from 'src/components/Banner';
 import { Button } from 'src/components/Button';
 import { FormField } from 'src/components/FormField';
 import { Header } from 'src/components/Header';
@@ -43,7 +43,7 @@ const MODES = {
     resolver: yupResolver(newAccountSchema),
     passwordProps: {
       autoComplete: 'new-password',
-      placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+      placeholder: `${MIN_PASSWORD_LENGTH}+ characters`,
     },
     otherMode: 'sign_in',
   },
@@ -58,16 +58,17 @@ export function SignInScreen({
   const isNewAccount = route.params.mode === 'create_account';
   const mode = MODES[route.params.mode];
   const [isResetOpen, setIsResetOpen] = useState(false);
-  const [resetEmail, setResetEmail] = useState<string>();
+  const [outcome, setOutcome] = useState<BannerProps>();
   const form = useForm<Credentials>({
     defaultValues: { email: revokedAccount?.email ?? '', password: '' },
     resolver: mode.resolver,
   });
-  const { errors, isSubmitting } = form.formState;
+  const { isSubmitting } = form.formState;
+  const clearOutcome = (): void => setOutcome(undefined);
 
   async function authenticate(credentials: Credentials): Promise<void> {
     Keyboard.dismiss();
-    setResetEmail(undefined);
+    clearOutcome();
     try {
       await (isNewAccount
         ? account.createAccount(credentials)
@@ -77,7 +78,7 @@ export function SignInScreen({
         navigation.goBack();
       }
     } catch (error) {
-      form.setError('root', { message: getUserMessage(error) });
+      setOutcome({ tone: 'error', message: getUserMessage(error) });
     }
   }
 
@@ -89,13 +90,19 @@ export function SignInScreen({
 
   function switchMode(): void {
     form.clearErrors();
+    clearOutcome();
     navigation.setParams({ mode: mode.otherMode });
   }
 
   function handleResetSent(email: string): void {
     form.clearErrors();
     form.setValue('email', email);
-    setResetEmail(email);
+    setOutcome({
+      tone: 'primary',
+      icon: 'envelope',
+      title: 'Check your inbox',
+      message: `If ${email} has an account, a link to choose a new password is on its way.`,
+    });
   }
 
   return (
@@ -121,6 +128,7 @@ export function SignInScreen({
           name="email"
           enterKeyHint="next"
           submitBehavior="submit"
+          onFocus={clearOutcome}
           onSubmitEditing={() => form.setFocus('password')}
         />
         <PasswordField
@@ -129,19 +137,9 @@ export function SignInScreen({
           name="password"
           label="Password"
           enterKeyHint="go"
+          onFocus={clearOutcome}
           onSubmitEditing={submitForm}
         />
-        {errors.root?.message && (
-          <Banner tone="error" message={errors.root.message} />
-        )}
-        {resetEmail && (
-          <Banner
-            tone="primary"
-            icon="envelope"
-            title="Check your inbox"
-            message={`If ${resetEmail} has an account, a link to choose a new password is on its way.`}
-          />
-        )}
         {isNewAccount ? (
           <Typography variant="secondary" color="mutedForeground">
             We’ll e-mail you a link to verify your address. The work on this
@@ -157,12 +155,14 @@ export function SignInScreen({
         )}
       </ScrollContent>
       <ActionBar>
-        <Button
-          label={mode.submitLabel}
-          isExpanded
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <View style={styles.footer}>
+          {outcome && <Banner {...outcome} />}
+          <Button
+            label={mode.submitLabel}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </View>
       </ActionBar>
       {isResetOpen && (
         <ResetPasswordSheet
@@ -177,5 +177,6 @@ export function SignInScreen({
 
 const styles = StyleSheet.create({
   introduction: { gap: SPACING.xs, marginVertical: SPACING.sm },
+  footer: { flex: 1, gap: SPACING.sm },
   resetButton: { alignSelf: 'flex-start', marginLeft: -SPACING.sm },
 });

@@ -250,3 +250,13 @@ it('recovers the groups of an account that was deleted elsewhere', async () => {
 
   expect(listVisibleGroupNames(context)).toEqual(['Block A']);
 });
+
+it('discards the workspace of an account that was deleted elsewhere', async () => {
+  const { account, gateway, stores } = await launchWithAccountGroup();
+  gateway.setAccount(null);
+
+  await account.discardRevokedGroups();
+
+  expect(stores.workspaces.listIds()).toEqual(['local']);
+  expect(stores.session.getState()).toEqual(SIGNED_OUT_SESSION);
+});

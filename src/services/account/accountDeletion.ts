@@ -31,6 +31,8 @@ export interface AccountDeletion {
   removeDeletedAccountData(): Promise<void>;
   /** Copies the groups of `session.revokedAccount` to the local workspace. */
   recoverRevokedGroups(): Promise<void>;
+  /** Removes the workspace of `session.revokedAccount` from this device. */
+  discardRevokedGroups(): Promise<void>;
 }
 
 export interface DeletionServices {
@@ -127,6 +129,13 @@ export function createAccountDeletion(
         const source = workspaces.openWorkspace(revokedAccount.userId);
         await copyToLocalWorkspace(context, source);
         session.update({ revokedAccount: null });
+      }
+    },
+    async discardRevokedGroups() {
+      const { revokedAccount } = session.getState();
+      if (revokedAccount) {
+        workspaces.operations.update({ deletedUserId: revokedAccount.userId });
+        await removeDeletedAccountData();
       }
     },
   };
