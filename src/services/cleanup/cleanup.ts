@@ -6,6 +6,7 @@ import { createStoredValue } from 'src/store/storedValue';
 import type { Workspace } from 'src/store/workspace';
 import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters, FileInfo } from 'src/types/device';
+import { createDeletedPhotoRemover } from './deletedPhotoFiles';
 import { purgeTombstones } from './purgeTombstones';
 import { listUnreferencedPaths } from './unreferencedFiles';
 
@@ -26,8 +27,9 @@ interface CleanupState {
 
 export interface Cleanup {
   /**
-   * Runs at most once a day, and not during a workspace move or an account
-   * deletion. Each of `workspaces` must be initialised.
+   * Removes the files of deleted photos, and once a day the rest. It does
+   * nothing during a workspace move or an account deletion. Each of
+   * `workspaces` must be initialised.
    */
   runWhenDue(workspaces: Workspace[]): Promise<void>;
 }
@@ -60,6 +62,7 @@ export function createCleanup(
   storage: JsonStorage,
 ): Cleanup {
   const { files, clock } = context.adapters;
+  const removeDeletedPhotos = createDeletedPhotoRemover(context);
   const state = createStoredValue<CleanupState>(storage, 'cleanup', {
     lastRunAt: 0,
     unreferencedSince: {},
@@ -83,14 +86,20 @@ export function createCleanup(
   }
 
   function isDue(): boolean {
-    const operations = context.stores.workspaces.operations.getState();
     // The absolute difference covers a clock that has been set back.
     const elapsedMs = Math.abs(clock.now() - state.getState().lastRunAt);
-    return elapsedMs >= DAY_MS && !Object.values(operations).some(Boolean);
+    return elapsedMs >= DAY_MS;
   }
 
   return {
     async runWhenDue(workspaces) {
+      const operations = context.stores.workspaces.operations.getState();
+      if (Object.values(operations).some(Boolean)) {
+        return;
+      }
+      for (const workspace of workspaces) {
+        await removeDeletedPhotos(workspace);
+      }
       if (!isDue()) {
         return;
       }

@@ -1,25 +1,17 @@
 import { maxBy, memoize } from 'es-toolkit';
-import { COLLECTION_NAMES } from 'src/domain/fieldGroups';
 import { TOMBSTONE_RETENTION_MS } from 'src/domain/limits';
 import { listRecordTree, purgeRecord } from 'src/services/purgeRecord';
 import type { ServiceContext } from 'src/services/serviceContext';
 import type { RecordKey } from 'src/store/recordStore';
-import { LOCAL_WORKSPACE_ID, type Workspace } from 'src/store/workspace';
+import type { Workspace } from 'src/store/workspace';
 import type { Timestamp } from 'src/types/common';
-import type { BaseRecord, RecordEntry } from 'src/types/records';
+import { listFinalTombstones } from './finalTombstones';
 import { getProtectedIds } from './protectedIds';
 
 function listExpiredKeys(workspace: Workspace, now: Timestamp): RecordKey[] {
   const serverTime = now + workspace.metadata.getState().serverClockOffset;
-  const isExpired = ({ record, syncState }: RecordEntry<BaseRecord>): boolean =>
-    record.deleted &&
-    serverTime - record.updatedAt > TOMBSTONE_RETENTION_MS &&
-    (syncState === 'synced' || workspace.id === LOCAL_WORKSPACE_ID);
-  return COLLECTION_NAMES.flatMap(collection =>
-    workspace.records.tables[collection]
-      .listEntries()
-      .filter(isExpired)
-      .map(({ record }) => ({ collection, id: record.id })),
+  return listFinalTombstones(workspace).filter(
+    ({ deletedAt }) => serverTime - deletedAt > TOMBSTONE_RETENTION_MS,
   );
 }
 
