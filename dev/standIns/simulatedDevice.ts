@@ -50,6 +50,7 @@ export function createSimulatedDevice(
       openAppSettings: () => openUrl('app-settings:'),
       openUrl,
       hideSplash: async () => {},
+      setAppearance: () => {},
     },
   };
 }

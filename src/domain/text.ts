@@ -29,12 +29,15 @@ export function joinDetails(parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** "640 KB" or "1.4 MB", in decimal units. */
+/** "640 KB", "1.4 MB", "250 MB" or "1.5 GB", in decimal units. */
 export function formatByteCount(byteCount: number): string {
-  const kilobyteCount = Math.ceil(byteCount / 1000);
-  return kilobyteCount < 1000
-    ? `${kilobyteCount} KB`
-    : `${(byteCount / 1e6).toFixed(1)} MB`;
+  if (byteCount <= 999e3) {
+    return `${Math.ceil(byteCount / 1e3)} KB`;
+  }
+  if (byteCount <= 999e6) {
+    return `${(byteCount / 1e6).toFixed(byteCount < 99e6 ? 1 : 0)} MB`;
+  }
+  return `${(byteCount / 1e9).toFixed(1)} GB`;
 }
 
 const collator = new Intl.Collator('en', {

@@ -1,5 +1,5 @@
 import type { Size, Timestamp, Unsubscribe } from './common';
-import type { PaperSize } from './settings';
+import type { Appearance, PaperSize } from './settings';
 
 // Every path in this file is absolute and unencoded, with no `file://` scheme.
 // A write to a full disk rejects with StorageFullError.
@@ -150,6 +150,8 @@ export interface System {
   openAppSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   hideSplash(): Promise<void>;
+  /** Sets the colour scheme of system dialogs, pickers and bars. */
+  setAppearance(appearance: Appearance): void;
 }
 
 export interface DeviceAdapters {

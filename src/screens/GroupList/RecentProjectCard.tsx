@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon } from 'src/components/Icon';
 import { StatTile, StatTileRow } from 'src/components/StatTile';
+import { SummaryCard } from 'src/components/SummaryCard';
 import { Touchable } from 'src/components/Touchable';
 import { Typography } from 'src/components/Typography';
 import { joinDetails } from 'src/domain/text';
@@ -39,41 +40,40 @@ export function RecentProjectCard(): ReactElement | null {
     <Touchable
       aria-label={`Carry on with ${title}, ${counts.notComplete} open, ${counts.dueToday} due today, ${counts.overdue} overdue`}
       onPress={() => navigation.navigate('IssueList', { projectId })}
-      style={styles.card}
     >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Typography variant="secondary" color="onSummaryMuted">
-            Carry on where you left off
-          </Typography>
-          <Typography variant="heading" color="onSummary" numberOfLines={2}>
-            {title}
-          </Typography>
+      <SummaryCard>
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Typography variant="secondary" color="onSummaryMuted">
+              Carry on where you left off
+            </Typography>
+            <Typography variant="heading" color="onSummary" numberOfLines={2}>
+              {title}
+            </Typography>
+          </View>
+          <View style={styles.arrow}>
+            <Icon name="arrow-right" color="summary" />
+          </View>
         </View>
-        <View style={styles.arrow}>
-          <Icon name="arrow-right" color="summary" />
-        </View>
-      </View>
-      <StatTileRow>
-        <StatTile variant="summary" value={counts.notComplete} label="Open" />
-        <StatTile variant="summary" value={counts.dueToday} label="Due today" />
-        <StatTile
-          variant={counts.overdue > 0 ? 'summaryError' : 'summary'}
-          value={counts.overdue}
-          label="Overdue"
-        />
-      </StatTileRow>
+        <StatTileRow>
+          <StatTile variant="summary" value={counts.notComplete} label="Open" />
+          <StatTile
+            variant="summary"
+            value={counts.dueToday}
+            label="Due today"
+          />
+          <StatTile
+            variant={counts.overdue > 0 ? 'summaryError' : 'summary'}
+            value={counts.overdue}
+            label="Overdue"
+          />
+        </StatTileRow>
+      </SummaryCard>
     </Touchable>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    backgroundColor: colors.summary,
-    borderRadius: RADII.card + SPACING.xs,
-  },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
   arrow: {

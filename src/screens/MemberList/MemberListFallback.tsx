@@ -41,7 +41,8 @@ export function MemberListFallback({
   }
   return (
     <ActivityIndicator
-      aria-label="Loading members"
+      accessible
+      accessibilityLabel="Loading members"
       size="large"
       color={colors.primary}
       style={styles.spinner}
