@@ -128,6 +128,7 @@ test('a new user takes a job from first launch to the close-out report', async (
     await test.info().attach('close-out.pdf', { path });
     const text = (await readPdfPages(path)).join(' ');
     expect(await countDefects(path)).toBe(ISSUE_COUNT);
+    expect(text).not.toContain('Photo not');
     expect(text).toMatch(/100% complete.*After.*Sign-off/);
   });
 

@@ -3,6 +3,7 @@ import { noop, range } from 'es-toolkit';
 import { addIssue, addProject } from 'dev/sampleData/builders';
 import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
 import { purgeRecord } from 'src/services/purgeRecord';
+import { createPhoto } from 'test/support/factories';
 import {
   createMediaDevice,
   stopMediaServices,
@@ -36,6 +37,16 @@ describe('downloading ahead of use', () => {
     await waitForDownloads(1);
 
     expect(readFileSync(device.getPath(photoId), 'utf8')).toBe(photoId);
+  });
+
+  it('counts a new record as not ready before its file is inspected', () => {
+    device.start();
+
+    device.actions.addPhoto(device.issue.id, createPhoto());
+
+    expect(device.media.getTransferCounts(device.project.id).unavailable).toBe(
+      1,
+    );
   });
 
   it('starts when another device has uploaded the original', async () => {

@@ -123,6 +123,13 @@ export function startTransferTracker(
   const unsubscribe = workspace.records.subscribe(({ changedKeys }) => {
     const photoIds = uniq(changedKeys.flatMap(listPhotoIds));
     if (photoIds.length > 0) {
+      // A new photo counts as absent until inspected, and so never as ready.
+      for (const id of photoIds.filter(
+        photoId => !hasOriginalById.has(photoId),
+      )) {
+        table.setTransfer(id, findTransfer(id));
+      }
+      onChange([]);
       enqueueInspection(() => inspectPhotos(photoIds));
     }
   });
