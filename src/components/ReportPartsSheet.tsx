@@ -15,6 +15,11 @@ const ACTION_TEXTS = {
     advice: 'Send each part separately.',
     icon: 'arrow-up-from-bracket',
   },
+  mail: {
+    title: 'E-mail in parts',
+    advice: 'Send each part separately.',
+    icon: 'envelope',
+  },
   print: {
     title: 'Print in parts',
     advice: 'Print each part in turn.',

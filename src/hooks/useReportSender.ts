@@ -4,7 +4,7 @@ import type { Report, ReportPart } from 'src/types/report';
 import { showError } from './toasts';
 import { useServices } from './useServices';
 
-export type SendAction = 'share' | 'print';
+export type SendAction = 'share' | 'mail' | 'print';
 
 export interface SendRequest {
   action: SendAction;
@@ -39,10 +39,11 @@ export function useReportSender(onMissingFile?: () => void): ReportSender {
       return;
     }
     setActiveRequest(request);
+    const { action, report } = request;
     try {
-      if (request.action === 'print') {
-        await reports.printReport(request.report, parts[0]);
-      } else if (await reports.shareReport(request.report, parts)) {
+      if (action === 'print') {
+        await reports.printReport(report, parts[0]);
+      } else if (await reports.shareReport(report, parts, action === 'mail')) {
         setSharedParts(earlierParts => [...earlierParts, ...parts]);
       }
     } catch (error) {

@@ -119,6 +119,8 @@ export interface ShareRequest {
   mimeType: 'application/pdf' | 'text/csv';
   subject: string;
   recipientEmail: string | null;
+  /** iOS only, for one file: opens Mail, because the sheet takes no recipient. */
+  opensMailComposer?: boolean;
 }
 
 export interface ShareSheet {

@@ -2,7 +2,11 @@ import Share from 'react-native-share';
 import { describeEachPlatform, setPlatform } from 'test/native/platform';
 import { shareSheet } from './shareSheet';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-share', () => ({
+  open: jest.fn(),
+  shareSingle: jest.fn(),
+  Social: { Email: 'email' },
+}));
 
 const open = jest.mocked(Share.open);
 
@@ -62,3 +66,30 @@ it.each([
     expect(await shareFiles()).toBe(expectedResult);
   },
 );
+
+describe('the mail composer', () => {
+  const shareSingle = jest.mocked(Share.shareSingle);
+  const request = { recipientEmail: 'a@example.com', opensMailComposer: true };
+
+  it('receives the recipient and a readable file name', async () => {
+    await shareFiles(request);
+
+    expect(shareSingle).toHaveBeenCalledWith({
+      social: 'email',
+      url: 'file:///cache/Plot%20%232.pdf',
+      type: 'application/pdf',
+      subject: 'Plot #2',
+      email: 'a@example.com',
+      message: '',
+      filename: 'Plot #2',
+    });
+  });
+
+  it('explains that Mail has no account', async () => {
+    shareSingle.mockRejectedValueOnce(new Error('no mail account'));
+
+    await expect(shareFiles(request)).rejects.toMatchObject({
+      code: 'mail_unavailable',
+    });
+  });
+});

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'src/components/Badge';
@@ -6,14 +6,16 @@ import { Button } from 'src/components/Button';
 import { Card } from 'src/components/Card';
 import { Initials } from 'src/components/Initials';
 import { ListRow } from 'src/components/ListRow';
+import { RoundButton } from 'src/components/RoundButton';
 import { Typography } from 'src/components/Typography';
 import { formatDayAndTime } from 'src/domain/dates';
 import { describeSize } from 'src/domain/reportLabels';
 import { formatCount } from 'src/domain/text';
 import { useAppNavigation } from 'src/hooks/useAppNavigation';
 import { useToday } from 'src/hooks/useAppState';
-import type { ReportSender } from 'src/hooks/useReportSender';
+import type { ReportSender, SendAction } from 'src/hooks/useReportSender';
 import { useSentReports } from 'src/hooks/useSentReports';
+import { useServices } from 'src/hooks/useServices';
 import { useRecords } from 'src/hooks/useWorkspace';
 import { getRecipientEmail } from 'src/services/report/reportDelivery';
 import { SIZES, SPACING } from 'src/theme/tokens';
@@ -40,13 +42,26 @@ export function AssigneeReportCard({
     isEqual(sentReport.filter, filter),
   );
   const isShared = report !== undefined && report.id === lastReport?.id;
+  const subtitleLines = compact([
+    email ?? 'No e-mail address saved',
+    lastReport &&
+      `Last report ${formatDayAndTime(lastReport.createdAt, today)}`,
+  ]);
+  // Android's share sheet passes the address on, so only iOS needs a Mail button.
+  const isIos = useServices().adapters.system.platform === 'ios';
+
+  function sendReport(action: SendAction): void {
+    if (report) {
+      sender.sendReport({ action, report });
+    }
+  }
 
   return (
     <Card isPadded={false} style={styles.card}>
       <ListRow
         leading={<Initials name={name} />}
         title={name}
-        subtitle={email ?? 'No e-mail address saved'}
+        subtitle={subtitleLines.join('\n')}
         accessibilityLabel={`Preview the report for ${name}`}
         hasChevron
         onPress={() =>
@@ -68,24 +83,27 @@ export function AssigneeReportCard({
           <Typography variant="secondary" color="mutedForeground">
             {report ? describeSize(report.parts) : 'PDF not ready yet'}
           </Typography>
-          {lastReport && (
-            <Typography variant="secondary" color="primary">
-              Last report {formatDayAndTime(lastReport.createdAt, today)}
-            </Typography>
-          )}
         </View>
-        <Button
-          label={isShared ? 'Shared' : 'Share'}
-          accessibilityLabel={`Share${isShared ? ' again' : ''} with ${name}`}
-          icon={isShared ? 'check' : 'arrow-up-from-bracket'}
-          variant={isShared ? 'secondary' : 'primary'}
-          isDisabled={!report}
-          isLoading={report && sender.activeRequest?.report === report}
-          onPress={() =>
-            report && sender.sendReport({ action: 'share', report })
-          }
-          style={styles.button}
-        />
+        <View style={styles.actions}>
+          {isIos && email !== null && (
+            <RoundButton
+              icon="envelope"
+              label={`E-mail ${name}`}
+              isDisabled={!report}
+              onPress={() => sendReport('mail')}
+            />
+          )}
+          <Button
+            label={isShared ? 'Shared' : 'Share'}
+            accessibilityLabel={`Share${isShared ? ' again' : ''} with ${name}`}
+            icon={isShared ? 'check' : 'arrow-up-from-bracket'}
+            variant={isShared ? 'secondary' : 'primary'}
+            isDisabled={!report}
+            isLoading={report && sender.activeRequest?.report === report}
+            onPress={() => sendReport('share')}
+            style={styles.button}
+          />
+        </View>
       </View>
     </Card>
   );
@@ -101,7 +119,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
-  details: { flexGrow: 1, flexShrink: 1, gap: SPACING.xs },
+  details: { flexGrow: 1, flexBasis: 120, gap: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  button: { minHeight: SIZES.touchTarget, marginLeft: 'auto' },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginLeft: 'auto',
+  },
+  button: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.lg },
 });

@@ -26,6 +26,17 @@ it.each([
   });
 });
 
+it('opens Mail with the address on iOS', async () => {
+  const site = await openAssigneeReports(createReportSite({ platform: 'ios' }));
+
+  await pressButton('E-mail Acme Roofing');
+
+  expect(await waitForShare(site)).toMatchObject({
+    recipientEmail: 'roofing@example.com',
+    opensMailComposer: true,
+  });
+});
+
 it('warns about unassigned issues', async () => {
   await openAssigneeReports();
 

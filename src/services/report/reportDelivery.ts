@@ -16,7 +16,11 @@ export interface ReportDelivery {
   getPreviewPath(report: Report, part: ReportPart): string;
   getSentPath(report: Report, part: ReportPart): string;
   /** Resolves to false when the user closes the share sheet. */
-  shareReport(report: Report, parts: ReportPart[]): Promise<boolean>;
+  shareReport(
+    report: Report,
+    parts: ReportPart[],
+    opensMailComposer?: boolean,
+  ): Promise<boolean>;
   printReport(report: Report, part: ReportPart): Promise<void>;
   /** Removes the preview's files. A sent copy stays. */
   discardPreview(report: Report): void;
@@ -120,13 +124,14 @@ export function createReportDelivery(
     getPreviewPath,
     getSentPath,
     deleteSentReport,
-    shareReport: (report, parts) =>
+    shareReport: (report, parts, opensMailComposer) =>
       sendReport(report, parts, async paths => {
         const outcome = await shareSheet.shareFiles({
           paths,
           mimeType: 'application/pdf',
           subject: getSubject(report, parts),
           recipientEmail: getRecipientEmail(getActive(), report.filter),
+          opensMailComposer,
         });
         return outcome === 'shared';
       }),
