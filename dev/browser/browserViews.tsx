@@ -45,16 +45,19 @@ export function createBrowserViews(files: FileSystem): NativeViews {
     path,
     backgroundColor,
     onPageChange,
+    onError,
   }: PdfViewerProps): ReactElement {
     useEffect(() => {
       function handleMessage({ data }: MessageEvent): void {
         if (data?.pageNumber) {
           onPageChange(data.pageNumber);
+        } else if (data?.pdfError) {
+          onError(new Error(data.pdfError));
         }
       }
       window.addEventListener('message', handleMessage);
       return () => window.removeEventListener('message', handleMessage);
-    }, [onPageChange]);
+    }, [onPageChange, onError]);
 
     return (
       <iframe
