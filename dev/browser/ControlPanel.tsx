@@ -2,9 +2,8 @@ import { isEqual } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { Controls, ControlState } from 'dev/standIns/controls';
+import { DAY_MS } from 'src/domain/durations';
 import type { DeviceClient } from './deviceClient';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The label and the named values of each control on the panel. */
 const CHOICES: {

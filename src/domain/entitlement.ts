@@ -1,9 +1,10 @@
 import { maxBy } from 'es-toolkit';
 import type { EntitlementStatus, PurchaseDocument } from 'src/types/billing';
 import type { Timestamp } from 'src/types/common';
+import { DAY_MS } from './durations';
 
 /** How long a cached entitlement outlasts `expiresAt` without the server. */
-export const OFFLINE_GRACE_MS = 3 * 24 * 60 * 60 * 1000;
+export const OFFLINE_GRACE_MS = 3 * DAY_MS;
 
 export const NEVER_SUBSCRIBED: EntitlementStatus = {
   premium: false,

@@ -1,4 +1,5 @@
 import type { LimitKind } from 'src/types/limits';
+import { DAY_MS } from './durations';
 
 /** Owned groups, projects across owned groups, and issues per project. */
 export const FREE_LIMITS: Record<LimitKind, number> = {
@@ -20,4 +21,4 @@ export const MAX_TEXT_LENGTHS = {
   description: 5000,
 } as const;
 
-export const TOMBSTONE_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+export const TOMBSTONE_RETENTION_MS = 30 * DAY_MS;

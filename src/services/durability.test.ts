@@ -16,11 +16,11 @@ import {
   readEntries,
   restoreToNewDevice,
   USER_ID,
-  writeTestFile,
 } from 'test/support/backupDevice';
 import { FAULT_KINDS, runWithEachFault } from 'test/support/faultInjection';
 import { getDocumentPath, readBackupSet } from 'test/support/platformBackup';
 import type { TestDevice } from 'test/support/testDevice';
+import { writeTestFile } from 'test/support/testFiles';
 import { createDraftService } from './drafts/draftService';
 
 const SET_NAME = 'Android 12 cloud';

@@ -8,11 +8,11 @@ import type { ServiceContext } from 'src/services/serviceContext';
 import { test } from 'test/e2e/support/fixtures';
 import type { PreviewApp } from 'test/e2e/support/previewApp';
 import {
+  activateBackupAccount,
   getSnapshotFilePath,
-  replaceInFile,
-  signInAsPremium,
 } from 'test/support/backupDevice';
 import { copyBackupSet } from 'test/support/platformBackup';
+import { replaceInFile } from 'test/support/testFiles';
 import { captureState } from './captureState';
 
 async function openBackupScreen(
@@ -89,7 +89,7 @@ test('Android backup and restore', async ({ app: oldPhone, createApp }) => {
 
 test("restore of an account's work", async ({ app: oldPhone, createApp }) => {
   const context = oldPhone.loadContext();
-  signInAsPremium(context);
+  activateBackupAccount(context);
   await loadSampleData(context);
   await createBackupService(context).prepareBackup();
   const app = await createApp();

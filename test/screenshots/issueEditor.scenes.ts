@@ -5,7 +5,7 @@ import { MAX_TEXT_LENGTHS } from 'src/domain/limits';
 import { test } from 'test/e2e/support/fixtures';
 import { dragOnPhoto } from 'test/e2e/support/markup';
 import { TABLET_VIEWPORT, type PreviewApp } from 'test/e2e/support/previewApp';
-import { makeGroupReadOnly } from 'test/support/makeGroupReadOnly';
+import { makeGroupReadOnly } from 'test/support/memberships';
 import { captureState } from './captureState';
 
 async function openNewIssue(app: PreviewApp, controls?: Partial<ControlState>) {

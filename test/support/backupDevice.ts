@@ -1,12 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import {
-  mkdirSync,
-  readFileSync,
-  statSync,
-  truncateSync,
-  writeFileSync,
-} from 'node:fs';
-import { dirname } from 'node:path';
 import { keyBy, mapValues } from 'es-toolkit';
 import sharp from 'sharp';
 import {
@@ -35,8 +27,8 @@ import {
   type TestDevice,
   type TestDeviceOptions,
 } from './testDevice';
+import { writeTestFile } from './testFiles';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
 export const USER_ID = 'user1';
 
 /** Loads the stores and the backup service. A second call is a relaunch. */
@@ -52,14 +44,12 @@ export function launchDevice({
 
 export type BackupDevice = ReturnType<typeof launchDevice>;
 
-export function signInAsPremium(context: ServiceContext, userId = USER_ID) {
+/** Like activateAccount, with the same default account on every device. */
+export function activateBackupAccount(
+  context: ServiceContext,
+  userId = USER_ID,
+) {
   activateAccount(context, { userId });
-}
-
-export function writeTestFile(path: string, content: string | Buffer = 'data') {
-  mkdirSync(dirname(path), { recursive: true });
-  writeFileSync(path, content);
-  return path;
 }
 
 function createPlainImage(width: number, height: number) {
@@ -112,7 +102,7 @@ export async function addInspection(context: ServiceContext) {
 /** A premium account's device that holds an inspection and no backup yet. */
 export async function createPremiumDevice(options?: TestDeviceOptions) {
   const device = launchDevice(createTestDevice(options));
-  signInAsPremium(device);
+  activateBackupAccount(device);
   return { ...device, ...(await addInspection(device)) };
 }
 
@@ -166,12 +156,4 @@ export function getSnapshotFilePath(
     device,
     `backup/${workspaceId}/snapshot-${sequence}.jsonl`,
   );
-}
-
-export function truncateFile(path: string, removedByteCount = 100) {
-  truncateSync(path, statSync(path).size - removedByteCount);
-}
-
-export function replaceInFile(path: string, text: string, replacement: string) {
-  writeFileSync(path, readFileSync(path, 'utf8').replaceAll(text, replacement));
 }

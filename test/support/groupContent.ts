@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import path from 'node:path';
 import { addAssignee, addIssue, addProject } from 'dev/sampleData/builders';
 import { COLLECTION_NAMES } from 'src/domain/fieldGroups';
 import {
@@ -12,11 +11,7 @@ import type { ServiceContext } from 'src/services/serviceContext';
 import type { Workspace } from 'src/store/workspace';
 import type { Report } from 'src/types/report';
 import { createPhoto } from './factories';
-
-function writeFile(filePath: string, text: string) {
-  fs.mkdirSync(path.dirname(filePath), { recursive: true });
-  fs.writeFileSync(filePath, text);
-}
+import { writeTestFile } from './testFiles';
 
 function createReport(groupId: string, projectId: string): Report {
   return {
@@ -64,10 +59,13 @@ export function addGroupContent(context: ServiceContext) {
   });
   workspace.reports.setItem(report);
   workspace.metadata.update({ lastProjectId: projectId });
-  writeFile(getOriginalPath(workspace, photo.id), 'original');
-  writeFile(getDerivedPath(workspace, photo, 'thumbnail'), 'thumbnail');
-  writeFile(getOriginalPath(workspace, draftPhoto.id), 'draft original');
-  writeFile(`${getSentReportDirectory(workspace, report.id)}/a.pdf`, 'report');
+  writeTestFile(getOriginalPath(workspace, photo.id), 'original');
+  writeTestFile(getDerivedPath(workspace, photo, 'thumbnail'), 'thumbnail');
+  writeTestFile(getOriginalPath(workspace, draftPhoto.id), 'draft original');
+  writeTestFile(
+    `${getSentReportDirectory(workspace, report.id)}/a.pdf`,
+    'report',
+  );
   return { groupId, projectId, issue, photo };
 }
 

@@ -1,10 +1,7 @@
 import fs from 'node:fs/promises';
 import { addIssue, addProject } from 'dev/sampleData/builders';
 import { createMediaService } from 'src/services/media/mediaService';
-import {
-  getOriginalPath,
-  getOriginalsDirectory,
-} from 'src/services/photos/photoPaths';
+import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { createServiceContext } from 'src/services/serviceContext';
 import type { Unsubscribe } from 'src/types/common';
 import type { TransferStatus } from 'src/types/media';
@@ -12,6 +9,7 @@ import { createPhoto } from './factories';
 import { createFakeServiceAdapters } from './fakeServiceAdapters';
 import { activateAccount, markAllSynced } from './memberships';
 import { createTestDevice } from './testDevice';
+import { writeTestFile } from './testFiles';
 import { waitUntil } from './waitUntil';
 
 const runningServices: Unsubscribe[] = [];
@@ -36,8 +34,7 @@ export function createMediaDevice() {
   /** The original's content is the photo's id. */
   async function addLocalPhoto(issueId = issue.id) {
     const content = createPhoto();
-    await fs.mkdir(getOriginalsDirectory(workspace), { recursive: true });
-    await fs.writeFile(getPath(content.id), content.id);
+    writeTestFile(getPath(content.id), content.id);
     return context.actions.addPhoto(issueId, content);
   }
 

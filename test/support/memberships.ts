@@ -59,6 +59,24 @@ export function markAllSynced({ stores }: ServiceContext) {
   });
 }
 
+function setGroupOwner(
+  { stores }: ServiceContext,
+  groupId: string,
+  ownerId: string,
+) {
+  const { records } = stores.workspaces.getActive();
+  const entry = records.tables.groups.getEntry(groupId)!;
+  records.writeEntry('groups', {
+    ...entry,
+    record: { ...entry.record, ownerId },
+  });
+}
+
+/** Makes this user a viewer of the group, with or without an account. */
+export function makeGroupReadOnly(context: ServiceContext, groupId: string) {
+  setGroupOwner(context, groupId, 'other-user');
+}
+
 /** Gives a group to another owner, with the active account as its member. */
 export function convertToSharedGroup(
   context: ServiceContext,
@@ -66,13 +84,9 @@ export function convertToSharedGroup(
   role: Membership['role'],
 ) {
   const workspace = context.stores.workspaces.getActive();
-  const entry = workspace.records.tables.groups.getEntry(groupId)!;
   const membership = createMembership({ groupId, userId: workspace.id, role });
   workspace.memberships.setItem(membership);
-  workspace.records.writeEntry('groups', {
-    ...entry,
-    record: { ...entry.record, ownerId: membership.groupOwnerId },
-  });
+  setGroupOwner(context, groupId, membership.groupOwnerId);
   markAllSynced(context);
   return membership;
 }

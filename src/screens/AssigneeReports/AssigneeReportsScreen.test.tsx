@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { makeGroupReadOnly } from 'test/support/memberships';
 import { pressButton } from 'test/support/renderApp';
 import {
   createReportSite,
@@ -45,10 +46,7 @@ it('warns about unassigned issues', async () => {
 
 it('lets a viewer share a report', async () => {
   const site = createReportSite();
-  const { records } = site.workspace;
-  const entry = records.tables.groups.getEntry(site.project.groupId)!;
-  const record = { ...entry.record, ownerId: 'another-user' };
-  records.writeEntry('groups', { ...entry, record });
+  makeGroupReadOnly(site, site.project.groupId);
   await openAssigneeReports(site);
 
   await pressButton('Share with Acme Roofing');

@@ -4,7 +4,7 @@ import {
   createDraftContext,
   createSavedIssueContext,
 } from 'test/support/draftContext';
-import { makeGroupReadOnly } from 'test/support/makeGroupReadOnly';
+import { makeGroupReadOnly } from 'test/support/memberships';
 import {
   enterText,
   pressButton,

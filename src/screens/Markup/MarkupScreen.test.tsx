@@ -7,7 +7,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { createMark } from 'test/support/createMark';
 import { createSavedIssueContext } from 'test/support/draftContext';
-import { makeGroupReadOnly } from 'test/support/makeGroupReadOnly';
+import { makeGroupReadOnly } from 'test/support/memberships';
 import { pressButton, selectOption } from 'test/support/renderApp';
 import { renderIssueList } from 'test/support/renderIssueList';
 

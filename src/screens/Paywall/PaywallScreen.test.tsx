@@ -2,10 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { EXAMPLE_LEGAL_LINKS } from 'dev/legalLinks';
 import { addIssue, addProject } from 'dev/sampleData/builders';
-import { createFakePurchase } from 'dev/standIns/fakePurchase';
-import { computeEntitlement } from 'src/domain/entitlement';
 import { AppError } from 'src/domain/errors';
 import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
+import { PREMIUM_STATUS } from 'test/support/accountContext';
 import {
   enterText,
   pressButton,
@@ -19,7 +18,6 @@ import {
 } from 'test/support/testDevice';
 
 const SUBSCRIBE_YEARLY = 'Subscribe for £39.99 a year';
-const PREMIUM = computeEntitlement([createFakePurchase('user')]);
 
 /** Opens the paywall by asking for a second group. */
 async function openPaywall({
@@ -193,7 +191,7 @@ describe('without an account', () => {
   it('buys nothing after signing in to a premium account', async () => {
     const app = await openPaywall({ isSignedIn: false });
     const purchase = jest.spyOn(app.billing, 'purchase');
-    app.accountGateway.setEntitlement(app.account.userId, PREMIUM);
+    app.accountGateway.setEntitlement(app.account.userId, PREMIUM_STATUS);
 
     await pressButton(SUBSCRIBE_YEARLY);
     await pressButton('Sign in');
@@ -216,7 +214,7 @@ describe('restore', () => {
 
   it('confirms a restored subscription', async () => {
     const { billing } = await openPaywall();
-    jest.spyOn(billing, 'restore').mockResolvedValue(PREMIUM);
+    jest.spyOn(billing, 'restore').mockResolvedValue(PREMIUM_STATUS);
 
     await pressButton('Restore');
     await pressButton('Not now');

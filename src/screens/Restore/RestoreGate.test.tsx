@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
+  activateBackupAccount,
   createPremiumDevice,
   createReplacementDevice,
   getSnapshotFilePath,
-  replaceInFile,
-  signInAsPremium,
 } from 'test/support/backupDevice';
 import { pressButton, renderApp } from 'test/support/renderApp';
+import { replaceInFile } from 'test/support/testFiles';
 
 const SIGN_IN_TEXT = 'Sign in to see your restored work';
 
@@ -36,7 +36,7 @@ it('names the account to sign in to after a restore', async () => {
 
 it('says when the restored work belongs to another account', async () => {
   const device = await createNewPhone();
-  signInAsPremium(device, 'user2');
+  activateBackupAccount(device, 'user2');
 
   await renderApp(device);
 
@@ -45,7 +45,7 @@ it('says when the restored work belongs to another account', async () => {
 
 it('tells the signed-in user which photos are reduced', async () => {
   const device = await createNewPhone();
-  signInAsPremium(device);
+  activateBackupAccount(device);
 
   await renderApp(device);
 
@@ -57,7 +57,7 @@ it('tells the signed-in user which photos are reduced', async () => {
 
 it('hides the summary once it is dismissed', async () => {
   const device = await createNewPhone();
-  signInAsPremium(device);
+  activateBackupAccount(device);
   await renderApp(device);
 
   await pressButton('Dismiss restore summary');

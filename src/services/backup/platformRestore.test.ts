@@ -4,6 +4,7 @@ import { addIssue } from 'dev/sampleData/builders';
 import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
 import { clearSession } from 'src/services/account/sessionCache';
 import {
+  activateBackupAccount,
   addInspection,
   addStoredPhoto,
   createPremiumDevice,
@@ -11,9 +12,7 @@ import {
   readEntries,
   restoreToNewDevice,
   runSession,
-  signInAsPremium,
   USER_ID,
-  writeTestFile,
 } from 'test/support/backupDevice';
 import {
   CLOUD_SET_NAMES,
@@ -25,6 +24,7 @@ import {
   type BackupSetName,
 } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
+import { writeTestFile } from 'test/support/testFiles';
 
 async function createBackedUpDevice(setName: BackupSetName) {
   const device = await createPremiumDevice({
@@ -194,7 +194,7 @@ describe('iOS exclusion flags', () => {
     const device = await createBackedUpDevice('iCloud');
     await runSession(device, () => setCachedPremium(device, false));
 
-    await runSession(device, () => signInAsPremium(device));
+    await runSession(device, () => activateBackupAccount(device));
 
     expect(listWorkspaceFiles(device)).toHaveLength(1);
   });

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { addIssue } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import {
   cacheAccount,
   cacheEntitlement,
@@ -7,24 +8,25 @@ import {
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { getRole, listAllIssues, listGroups } from 'src/store/queries';
 import {
+  activateBackupAccount,
   addInspection,
   createPremiumDevice,
   createReplacementDevice,
-  DAY_MS,
   getSnapshotFilePath,
   launchDevice,
-  replaceInFile,
   restoreToNewDevice,
   runSession,
-  signInAsPremium,
-  truncateFile,
   USER_ID,
-  writeTestFile,
   type BackupDevice,
 } from 'test/support/backupDevice';
 import { convertToSharedGroup, markAllSynced } from 'test/support/memberships';
 import { readBackupSet } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
+import {
+  replaceInFile,
+  truncateFile,
+  writeTestFile,
+} from 'test/support/testFiles';
 
 /** Snapshot 1 holds one issue, and snapshot 2 holds two. */
 async function createDeviceWithFallback() {
@@ -152,7 +154,7 @@ describe('a snapshot of a newer format', () => {
 
   it('keeps its restored photos safe from cleanup', async () => {
     const device = await createNewerFormatDevice();
-    signInAsPremium(device);
+    activateBackupAccount(device);
     await runSession(device);
     device.controls.setState({ clockOffsetMs: 60 * DAY_MS });
 
@@ -200,7 +202,7 @@ it('imports a snapshot only once', async () => {
 
 it('keeps the groups that were added before a postponed restore', async () => {
   const target = createReplacementDevice(await createDeviceWithFallback());
-  signInAsPremium(target);
+  activateBackupAccount(target);
   target.actions.createGroup('New site');
 
   await target.backup.restoreBackups();
@@ -269,7 +271,7 @@ it('restores no sync cursor', async () => {
 describe('two accounts on one device', () => {
   async function restoreTwoAccounts() {
     const source = await createDeviceWithFallback();
-    signInAsPremium(source, 'user0');
+    activateBackupAccount(source, 'user0');
     source.controls.setState({ clockOffsetMs: DAY_MS });
     await runSession(source, () => {
       source.actions.createGroup('Second account');

@@ -5,10 +5,10 @@ import {
 } from 'src/services/report/reportContent';
 import { createReportService } from 'src/services/report/reportService';
 import {
+  activateBackupAccount,
   createPremiumDevice,
   restoreToNewDevice,
   runSession,
-  signInAsPremium,
   type BackupDevice,
 } from 'test/support/backupDevice';
 import {
@@ -41,7 +41,7 @@ async function restoreAfterSendingReport(setName: BackupSetName) {
   await reports.shareReport(report, report.parts);
   await runSession(source);
   const target = await restoreToNewDevice(source, setName);
-  signInAsPremium(target);
+  activateBackupAccount(target);
   return { target, sentReport: report };
 }
 

@@ -2,22 +2,22 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, truncateSync } from 'node:fs';
 import { range } from 'es-toolkit';
 import { addProject } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import { listGroups } from 'src/store/queries';
 import {
-  DAY_MS,
+  activateBackupAccount,
   getSnapshotFilePath,
   launchDevice,
   readEntries,
   restoreToNewDevice,
-  signInAsPremium,
   USER_ID,
-  writeTestFile,
   type BackupDevice,
 } from 'test/support/backupDevice';
 import { addBulkIssues } from 'test/support/bulkIssues';
 import { markAllSynced } from 'test/support/memberships';
 import { listBackupSet, measureBackupSet } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
+import { writeTestFile } from 'test/support/testFiles';
 
 const SET_NAME = 'Android 12 cloud';
 const MAX_SET_BYTE_COUNT = 20e6;
@@ -33,7 +33,7 @@ function createAndroidDevice(copyByteCount = 400_000) {
       truncateSync(path, copyByteCount);
       return { path, width: 900, height: 675, byteCount: copyByteCount };
     });
-  signInAsPremium(device);
+  activateBackupAccount(device);
   return { ...device, resizeImage };
 }
 
@@ -119,7 +119,7 @@ describe('photos that exceed the budget', () => {
       const device = createAndroidDevice();
       addPhotos(device, 60);
       await device.backup.prepareBackup();
-      signInAsPremium(device, userId);
+      activateBackupAccount(device, userId);
       device.controls.setState({ clockOffsetMs: DAY_MS });
       const newIds = addPhotos(device, 10);
       const { moveFile } = device.adapters.files;

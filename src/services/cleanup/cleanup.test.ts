@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync, utimesSync } from 'node:fs';
 import { addIssue } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import { createDraftService } from 'src/services/drafts/draftService';
 import {
   getDerivedPath,
   getOriginalPath,
 } from 'src/services/photos/photoPaths';
 import {
+  activateBackupAccount,
   addInspection,
   createPremiumDevice,
-  DAY_MS,
   launchDevice,
   runSession,
-  signInAsPremium,
-  writeTestFile,
   type BackupDevice,
 } from 'test/support/backupDevice';
 import { getDocumentPath } from 'test/support/platformBackup';
 import { createTestDevice } from 'test/support/testDevice';
+import { writeTestFile } from 'test/support/testFiles';
 
 const ID = '0b6f1c9e-52a4-4c57-9d0e-7a3f8e21c4d5';
 
@@ -211,7 +211,7 @@ describe('unreferenced files', () => {
 
   it('keeps a file that a workspace move copied before its record', async () => {
     const device = await createFreeDevice();
-    signInAsPremium(device);
+    activateBackupAccount(device);
     const path = writeTestFile(
       getOriginalPath(device.stores.workspaces.getActive(), device.photo.id),
     );

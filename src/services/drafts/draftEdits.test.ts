@@ -3,7 +3,7 @@ import {
   createSavedIssueContext,
   loadDraftContext,
 } from 'test/support/draftContext';
-import { makeGroupReadOnly } from 'test/support/makeGroupReadOnly';
+import { makeGroupReadOnly } from 'test/support/memberships';
 
 it('stores every change for the next launch', () => {
   const context = createDraftContext();

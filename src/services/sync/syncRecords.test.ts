@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 import { addAssignee, addIssue, addProject } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import { createSyncError } from 'src/domain/sync/syncErrors';
 import { getGroup, getIssue, listIssues, listPhotos } from 'src/store/queries';
 import type { ChangeRecord } from 'src/types/sync';
-import { DAY_MS } from 'test/support/backupDevice';
 import { createPhoto } from 'test/support/factories';
 import { installFakeTimers } from 'test/sync/fakeTimers';
 import { createMemoryDevice } from 'test/sync/syncDevice';

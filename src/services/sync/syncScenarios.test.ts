@@ -1,8 +1,9 @@
 import { addIssue } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import { clearSession } from 'src/services/account/sessionCache';
 import { createBackupService } from 'src/services/backup/backupService';
 import { listAllIssues, listGroups } from 'src/store/queries';
-import { DAY_MS, restoreToNewDevice } from 'test/support/backupDevice';
+import { restoreToNewDevice } from 'test/support/backupDevice';
 import { activateAccount } from 'test/support/memberships';
 import { createTestDevice } from 'test/support/testDevice';
 import { installFakeTimers } from 'test/sync/fakeTimers';

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from 'src/domain/durations';
 import type { Membership } from 'src/types/sharing';
 import type { GroupDocument } from 'src/types/sync';
 import { createMembership } from 'test/support/memberships';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const ENTITLEMENTS = {
   premium: { premium: true, expiresAt: Date.now() + DAY_MS },
