@@ -42,7 +42,7 @@ test('paywall reasons', async ({ app }) => {
   await app.pressButton('Settings');
   await captureReason(app, /^Sync/, 'sync');
   await app.pressButton(/^Automatic backup/);
-  await captureReason(app, 'Get Premium', 'backup');
+  await captureReason(app, 'Get premium', 'backup');
 });
 
 test('paywall checkout', async ({ app }) => {
@@ -73,7 +73,7 @@ test('paywall checkout', async ({ app }) => {
   await captureState(app, 'paywall-pending');
 
   await app.setControls({ billingBehavior: 'active' });
-  await app.getText('Welcome to Premium').waitFor();
+  await app.getText('Welcome to premium').waitFor();
   await captureState(app, 'paywall-success');
 });
 
@@ -82,6 +82,6 @@ test('paywall for a premium account', async ({ app }) => {
   await app.pressButton('Settings');
   await app.pressButton(/^Upgrade to Premium/);
   await restoreWithNewAccount(app, true);
-  await app.getText('You already have Premium').waitFor();
+  await app.getText('You already have premium').waitFor();
   await captureState(app, 'paywall-already-premium');
 });

@@ -21,11 +21,11 @@ async function openBackupScreen(device?: TestDevice) {
   await pressButton(/^Automatic backup/);
 }
 
-it("tells a free user that their work is left out of the phone's backups", async () => {
+it('tells a free user that their work is left out of the phone’s backups', async () => {
   await openBackupScreen();
 
   expect(screen.getByText('Your work is on this device only')).toBeVisible();
-  expect(screen.getByText(/left out of your phone's backups/)).toBeVisible();
+  expect(screen.getByText(/left out of your phone’s backups/)).toBeVisible();
 });
 
 it.each([

@@ -62,7 +62,7 @@ export function BackupScreen({
           />
         ) : (
           <Button
-            label={isFreePlan ? 'Get Premium' : 'Renew Premium'}
+            label={isFreePlan ? 'Get premium' : 'Renew premium'}
             icon="crown"
             isExpanded
             onPress={() => navigation.navigate('Paywall', { reason: 'backup' })}

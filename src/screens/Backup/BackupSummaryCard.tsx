@@ -31,7 +31,7 @@ const HEADINGS: Record<
 };
 
 const FREE_PLAN_TEXT =
-  "Backup needs Premium. On the free plan your work is left out of your phone's backups, so it would be lost with this device.";
+  'Backup needs premium. On the free plan your work is left out of your phone’s backups, so it would be lost with this device.';
 
 interface BackupSummaryCardProps {
   status: BackupStatus;

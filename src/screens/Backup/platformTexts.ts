@@ -11,7 +11,7 @@ export const PLATFORM_TEXTS: Record<PlatformName, PlatformTexts> = {
   ios: {
     serviceName: 'iCloud Backup',
     steps: [
-      "In your device's Settings, tap your name at the top.",
+      'In your device’s Settings, tap your name at the top.',
       'Tap iCloud, then iCloud Backup, and turn it on.',
       'Tap this device and check that Snagging Audit is on.',
     ],
@@ -20,7 +20,7 @@ export const PLATFORM_TEXTS: Record<PlatformName, PlatformTexts> = {
   android: {
     serviceName: 'Google backup',
     steps: [
-      "In your device's Settings, tap Google, then All services.",
+      'In your device’s Settings, tap Google, then All services.',
       'Tap Backup.',
       'Turn on backup for apps and other device data.',
     ],

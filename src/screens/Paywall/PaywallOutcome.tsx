@@ -6,9 +6,9 @@ import { ScrollContent } from 'src/components/ScrollContent';
 import { PremiumConfirmation } from './PremiumConfirmation';
 
 const OUTCOMES = {
-  purchased: <PremiumConfirmation title="Welcome to Premium" />,
+  purchased: <PremiumConfirmation title="Welcome to premium" />,
   restored: <PremiumConfirmation title="Premium restored" />,
-  already_premium: <PremiumConfirmation title="You already have Premium" />,
+  already_premium: <PremiumConfirmation title="You already have premium" />,
   pending: (
     <EmptyState
       icon="hourglass-half"
@@ -22,7 +22,7 @@ const OUTCOMES = {
       icon="receipt"
       tone="info"
       title="Confirming your payment"
-      message="The store has your payment, but we couldn't confirm it yet. The app keeps trying while you are online, and you won't be charged twice."
+      message="The store has your payment, but we couldn’t confirm it yet. The app keeps trying while you are online, and you won’t be charged twice."
     />
   ),
 };

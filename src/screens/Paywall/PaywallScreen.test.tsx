@@ -150,7 +150,7 @@ describe('purchase', () => {
     await act(async () => controls.setState({ billingBehavior: 'active' }));
     await pressButton('Not now');
 
-    expect(await findHeading('Welcome to Premium')).toBeVisible();
+    expect(await findHeading('Welcome to premium')).toBeVisible();
   });
 
   it.each([
@@ -175,7 +175,7 @@ describe('without an account', () => {
     await submitCredentials('Create account', 'new@example.com');
     await pressButton('Not now');
 
-    expect(await findHeading('Welcome to Premium')).toBeVisible();
+    expect(await findHeading('Welcome to premium')).toBeVisible();
   });
 
   it('buys nothing when the user goes back from sign-in', async () => {
@@ -198,7 +198,7 @@ describe('without an account', () => {
     await submitCredentials('Sign in', app.account.email);
     await pressButton('Not now');
 
-    expect(await findHeading('You already have Premium')).toBeVisible();
+    expect(await findHeading('You already have premium')).toBeVisible();
     expect(purchase).not.toHaveBeenCalled();
   });
 });

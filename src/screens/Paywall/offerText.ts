@@ -4,10 +4,10 @@ import type { PaywallReason } from 'src/types/navigation';
 
 export const REASON_MESSAGES: Record<PaywallReason, string> = {
   ...LIMIT_MESSAGES,
-  csv: 'CSV export comes with Premium',
-  sharing: 'Sharing comes with Premium',
-  sync: 'Sync comes with Premium',
-  backup: 'Backup comes with Premium',
+  csv: 'CSV export comes with premium',
+  sharing: 'Sharing comes with premium',
+  sync: 'Sync comes with premium',
+  backup: 'Backup comes with premium',
   upgrade: 'Snagging Audit Premium',
 };
 

@@ -40,7 +40,7 @@ export function ProjectListScreen({
       tone="warning"
       icon="pause"
       title="Sharing is paused"
-      message="The owner's premium has ended. You keep your copy, and it will sync again when they renew."
+      message="The owner’s premium has ended. You keep your copy, and it will sync again when they renew."
     />
   ) : null;
 

@@ -40,5 +40,5 @@ it('explains a report whose file cannot be opened', async () => {
 
   await failViewer();
 
-  expect(screen.getByText("This PDF can't be opened")).toBeVisible();
+  expect(screen.getByText('This PDF can’t be opened')).toBeVisible();
 });

@@ -41,7 +41,7 @@ export function ExportCsvButton({
         <View
           accessible
           role="img"
-          aria-label="Locked: needs Premium"
+          aria-label="Locked: needs premium"
           style={styles.lock}
         >
           <Icon name="lock" size={9} color="onPrimary" />

@@ -137,7 +137,7 @@ function Failure({ message, onRetry }: FailureProps): ReactElement {
     <EmptyState
       icon="triangle-exclamation"
       tone="error"
-      title="The report didn't finish"
+      title="The report didn’t finish"
       message={message}
     >
       <Button label="Try again" icon="rotate-right" onPress={onRetry} />

@@ -82,7 +82,7 @@ describe('preview', () => {
   it('appears after a failed conversion is retried', async () => {
     const site = createReportSite({ isPdfFailing: true });
     await openReportBuilder(site);
-    await screen.findByText("The report didn't finish");
+    await screen.findByText('The report didn’t finish');
     site.controls.setState({ isPdfFailing: false });
 
     await pressButton('Try again');

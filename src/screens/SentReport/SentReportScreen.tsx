@@ -63,7 +63,7 @@ export function SentReportScreen({
           <EmptyState
             icon="file-circle-xmark"
             tone="warning"
-            title="This PDF can't be opened"
+            title="This PDF can’t be opened"
             message="Its file is missing or damaged. You can make a new report from the issues as they are now."
           >
             <Button label="Make a new report" onPress={openReportBuilder} />
