@@ -19,9 +19,14 @@ export function foldText(text: string): string {
   return foldCharacters(text).replace(/\s+/g, ' ').trim();
 }
 
+/** "1,500" */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
+}
+
 /** "1 issue" or "1,500 issues" */
 export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */
@@ -48,12 +53,4 @@ const collator = new Intl.Collator('en', {
 /** Orders "Plot 2" before "Plot 10". */
 export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
-}
-
-export function sortByName<T extends { name: string }>(
-  items: readonly T[],
-): T[] {
-  return [...items].sort((first, second) =>
-    compareText(first.name, second.name),
-  );
 }

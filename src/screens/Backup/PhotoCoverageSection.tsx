@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ListCard } from 'src/components/ListCard';
 import { ListRow, type ListRowProps } from 'src/components/ListRow';
 import { Section } from 'src/components/Section';
+import { formatNumber } from 'src/domain/text';
 import type { PhotoCounts, PhotoSource } from 'src/types/backup';
 
 const ROWS: (ListRowProps & { source: PhotoSource })[] = [
@@ -46,7 +47,7 @@ export function PhotoCoverageSection({
           <ListRow
             key={source}
             {...row}
-            value={photoCounts[source].toLocaleString('en-GB')}
+            value={formatNumber(photoCounts[source])}
           />
         ))}
       </ListCard>

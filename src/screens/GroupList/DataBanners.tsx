@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Banner } from 'src/components/Banner';
 import { formatCount } from 'src/domain/text';
 import { tryAction } from 'src/hooks/toasts';
@@ -27,7 +26,6 @@ export function DataBanners(): ReactElement {
   const summaries = useStore(restoreSummaries);
   const { spaceLevel, unreadableCount, recoveredCount } = useStore(
     storage.status,
-    useShallow(status => status),
   );
   return (
     <>

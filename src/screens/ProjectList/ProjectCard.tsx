@@ -17,11 +17,9 @@ import { listIssues, listPhotos } from 'src/store/queries';
 import type { Workspace } from 'src/store/workspace';
 import { SPACING } from 'src/theme/tokens';
 import type { Photo, Project } from 'src/types/records';
-import {
-  OfflinePhotoStatus,
-  useOfflinePhotoStatus,
-} from './OfflinePhotoStatus';
+import { OfflinePhotoStatus } from './OfflinePhotoStatus';
 import { ProjectMenu } from './ProjectMenu';
+import { useOfflinePhotoStatus } from './useOfflinePhotoStatus';
 
 interface ProjectCardProps {
   project: Project;
@@ -105,7 +103,7 @@ export function ProjectCard({
             {percent}%
           </Typography>
         </View>
-        <OfflinePhotoStatus projectId={project.id} />
+        {photoStatus && <OfflinePhotoStatus status={photoStatus} />}
       </Touchable>
       {canEdit && (
         <View style={styles.menu}>

@@ -15,7 +15,7 @@ import { getProject } from 'src/store/queries';
 import type { ScreenProps } from 'src/types/navigation';
 import { SentReportCard } from './SentReportCard';
 
-const BATCH_SIZE = 30;
+const REPORTS_PER_PAGE = 30;
 
 export function RecentReportsScreen({
   navigation,
@@ -25,7 +25,7 @@ export function RecentReportsScreen({
   const project = useRecords(workspace => getProject(workspace, projectId));
   const reports = useSentReports(projectId);
   const sender = useReportSender();
-  const [visibleCount, setVisibleCount] = useState(BATCH_SIZE);
+  const [visibleCount, setVisibleCount] = useState(REPORTS_PER_PAGE);
   useGoBackWhenMissing(project);
 
   function openReportBuilder(): void {
@@ -72,7 +72,7 @@ export function RecentReportsScreen({
           <Button
             label="Show older reports"
             variant="text"
-            onPress={() => setVisibleCount(visibleCount + BATCH_SIZE)}
+            onPress={() => setVisibleCount(visibleCount + REPORTS_PER_PAGE)}
           />
         )}
       </ScrollContent>
