@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { relative } from 'node:path';
+import { formatByteCount } from 'src/domain/text';
 import type { PlatformName } from 'src/types/device';
 import { PLATFORMS, runReactNativeCli } from './reactNativeCli';
 
@@ -18,7 +19,7 @@ const HERMES_COMPILERS: Record<string, string | undefined> = {
 };
 
 function printFileSize(path: string): void {
-  console.log(`${path}: ${(statSync(path).size / 1e6).toFixed(1)} MB`);
+  console.log(`${path}: ${formatByteCount(statSync(path).size)}`);
 }
 
 function writeBundle(platform: PlatformName, bundlePath: string): void {

@@ -1,6 +1,7 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import * as yup from 'yup';
+import { MARKUP_COLORS, MARKUP_TOOLS } from 'src/domain/entryShape';
 import { FILTER_LABELS } from 'src/domain/labels';
 import type { IssueFilter } from 'src/types/filters';
 import type { MarkupColor, MarkupTool } from 'src/types/markup';
@@ -13,13 +14,10 @@ const optionalText = yup.string().nullable().default(null);
 const coordinate = yup.number().min(0).max(1).required();
 
 const markSchema = yup.object({
-  tool: yup
-    .string<MarkupTool>()
-    .oneOf(['pen', 'arrow', 'circle', 'rectangle'])
-    .required(),
+  tool: yup.string<MarkupTool>().oneOf(MARKUP_TOOLS).required(),
   color: yup
     .string<MarkupColor>()
-    .oneOf(['red', 'yellow', 'blue', 'white'])
+    .oneOf(MARKUP_COLORS as MarkupColor[])
     .required(),
   points: yup
     .array(yup.object({ x: coordinate, y: coordinate }))

@@ -28,7 +28,7 @@ export interface ControlState {
   isDiskFull: boolean;
   isFlattenFailing: boolean;
   isPdfFailing: boolean;
-  /** While true, image and PDF work waits, so progress states stay on screen. */
+  /** While true, image, PDF and store work waits, so its progress stays on screen. */
   isProcessingPaused: boolean;
   deniedSources: ImageSource[];
   queuedPicks: QueuedPick[];
@@ -83,5 +83,21 @@ export function subscribeToControl<Name extends keyof ControlState>(
     if (state[name] !== previousState[name]) {
       listener(state[name]);
     }
+  });
+}
+
+export function waitUntilProcessingResumes(controls: Controls): Promise<void> {
+  if (!controls.getState().isProcessingPaused) {
+    return Promise.resolve();
+  }
+  return new Promise(resolve => {
+    const unsubscribe = subscribeToControl(
+      controls,
+      'isProcessingPaused',
+      () => {
+        unsubscribe();
+        resolve();
+      },
+    );
   });
 }

@@ -5,10 +5,14 @@ import type {
   Plan,
   PlanId,
 } from 'src/types/billing';
-import { subscribeToControl, type Controls } from './controls';
+import {
+  subscribeToControl,
+  waitUntilProcessingResumes,
+  type Controls,
+} from './controls';
 import type { FakePurchaseState } from './fakePurchase';
 
-export const SAMPLE_PLANS: Plan[] = [
+const SAMPLE_PLANS: Plan[] = [
   { id: 'yearly', displayPrice: '£39.99', price: 39.99, currencyCode: 'GBP' },
   { id: 'monthly', displayPrice: '£4.99', price: 4.99, currencyCode: 'GBP' },
 ];
@@ -36,12 +40,6 @@ export function createSimulatedBilling(
   controls: Controls,
 ): Billing {
   let suspendedPlanId: PlanId | undefined;
-
-  async function waitWhilePaused(): Promise<void> {
-    while (controls.getState().isProcessingPaused) {
-      await new Promise(resolve => controls.subscribe(resolve));
-    }
-  }
 
   function assertReachable(): void {
     const { billingBehavior, isOnline } = controls.getState();
@@ -77,12 +75,12 @@ export function createSimulatedBilling(
     getEntitlement,
     restore: getEntitlement,
     async getPlans() {
-      await waitWhilePaused();
+      await waitUntilProcessingResumes(controls);
       assertReachable();
       return SAMPLE_PLANS;
     },
     async purchase(planId) {
-      await waitWhilePaused();
+      await waitUntilProcessingResumes(controls);
       const entitlement = await getEntitlement();
       if (entitlement.premium) {
         return { status: 'purchased', entitlement };

@@ -1,6 +1,6 @@
 import { StorageFullError } from 'src/domain/errors';
 import type { DeviceAdapters } from 'src/types/device';
-import { subscribeToControl, type Controls } from './controls';
+import { waitUntilProcessingResumes, type Controls } from './controls';
 
 /** The adapters that do real work: on disk, in sharp and in Chromium. */
 export type DiskAdapters = Pick<
@@ -35,11 +35,7 @@ export function addSimulatedFaults(
     failureControl?: 'isFlattenFailing' | 'isPdfFailing',
   ): typeof process {
     return guardWrite(async (...args) => {
-      if (controls.getState().isProcessingPaused) {
-        await new Promise(resolve =>
-          subscribeToControl(controls, 'isProcessingPaused', resolve),
-        );
-      }
+      await waitUntilProcessingResumes(controls);
       if (failureControl && controls.getState()[failureControl]) {
         throw new Error(`${failureControl}=true`);
       }

@@ -2,6 +2,7 @@ import type { Clock } from 'src/types/device';
 import type { Reminder, Reminders } from 'src/types/reminders';
 import { subscribeToControl, type Controls } from './controls';
 
+/** Android's limit, the lower of the two platforms. */
 const MAX_PENDING_COUNT = 50;
 
 export interface SimulatedReminders extends Reminders {

@@ -6,7 +6,7 @@ import { toLocalDate, toTimestamp } from './dates';
 import { formatCount } from './text';
 
 /** Android allows 50 pending notifications, and iOS 64. */
-export const MAX_PENDING_REMINDERS = 50;
+const MAX_PENDING_REMINDERS = 50;
 
 const SUMMARY_ID_PREFIX = 'due:';
 const SUMMARY_TITLE_COUNT = 2;
