@@ -7,16 +7,13 @@ export const FAULT_KINDS = ['crash', 'full disk'] as const;
 export type FaultKind = (typeof FAULT_KINDS)[number];
 
 /**
- * Fails the write at `faultIndex` and every later one. A write that is not
- * atomic leaves half of its data. A full disk still allows file removal.
+ * After `failAfter(n)`, only `n` more writes succeed. A write that is not atomic
+ * leaves half of its data. A full disk still allows file removal.
  */
-function injectFault(
-  adapters: DeviceAdapters,
-  kind: FaultKind,
-  faultIndex: number,
-) {
+function injectFault(adapters: DeviceAdapters, kind: FaultKind) {
   const { files, imageResizer, imageFlattener } = adapters;
   let writeCount = 0;
+  let faultIndex = Infinity;
 
   function guardWrite<Args extends unknown[], Result>(
     write: (...args: Args) => Result,
@@ -73,7 +70,27 @@ function injectFault(
       flattenImage: guardAsyncWrite(imageFlattener.flattenImage),
     },
   };
-  return { faultyAdapters, hasFaulted: () => writeCount > faultIndex };
+  return {
+    faultyAdapters,
+    failAfter(remainingWriteCount: number) {
+      faultIndex = writeCount + remainingWriteCount;
+    },
+    hasFaulted: () => writeCount > faultIndex,
+  };
+}
+
+/** After `crashAfter(n)`, the disk ends as if the app was killed `n` writes later. */
+export function createCrashingDevice(device: TestDevice) {
+  const { faultyAdapters, failAfter, hasFaulted } = injectFault(
+    device.adapters,
+    'crash',
+  );
+  return {
+    ...device,
+    adapters: faultyAdapters,
+    crashAfter: failAfter,
+    hasCrashed: hasFaulted,
+  };
 }
 
 /**
@@ -90,11 +107,11 @@ export async function runWithEachFault(
   for (let faultIndex = 0; ; faultIndex++) {
     const device = createTestDevice(source.controls.getState());
     cpSync(source.rootDirectory, device.rootDirectory, { recursive: true });
-    const { faultyAdapters, hasFaulted } = injectFault(
+    const { faultyAdapters, failAfter, hasFaulted } = injectFault(
       device.adapters,
       kind,
-      faultIndex,
     );
+    failAfter(faultIndex);
     const run = { device, isConfirmed: false };
     runs.push(run);
     await operation({ ...device, adapters: faultyAdapters }, () => {

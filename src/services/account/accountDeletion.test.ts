@@ -16,7 +16,7 @@ import {
   listVisibleGroupNames,
   signInAsPremium,
 } from 'test/support/accountContext';
-import { createCrashingDevice } from 'test/support/crashingDevice';
+import { createCrashingDevice } from 'test/support/faultInjection';
 import {
   addGroupContent,
   readWorkspaceContent,

@@ -7,7 +7,7 @@ import {
   signInAsPremium,
   type AccountContext,
 } from 'test/support/accountContext';
-import { createCrashingDevice } from 'test/support/crashingDevice';
+import { createCrashingDevice } from 'test/support/faultInjection';
 import {
   addGroupContent,
   readWorkspaceContent,
