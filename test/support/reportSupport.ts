@@ -12,6 +12,8 @@ import type { IssueFields } from 'src/types/records';
 import type { ReportOptions, Signature } from 'src/types/report';
 import { createTestContext, type TestDeviceOptions } from './testDevice';
 
+export const REPORT_DATE = '2027-01-08';
+
 export const SIGNATURE: Signature = [
   [
     { x: 0.1, y: 0.7 },
@@ -21,7 +23,7 @@ export const SIGNATURE: Signature = [
 ];
 
 /** Returns the text of each page of a report's HTML, with single spaces. */
-export function listPageTexts(html: string) {
+function listPageTexts(html: string) {
   const pages = html.match(/<section class="page".*?<\/section>/gs) ?? [];
   return pages.map(page =>
     unescapeHtml(page.replace(/(<[^>]*>|\s)+/g, ' ')).trim(),
@@ -62,7 +64,7 @@ export function createReportContext(deviceOptions?: TestDeviceOptions) {
     return collectReportContent(
       workspace,
       { ...defaults, ...options },
-      '2027-01-08',
+      REPORT_DATE,
     )!;
   }
 

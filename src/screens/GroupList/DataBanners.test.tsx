@@ -10,11 +10,16 @@ function createDamagedDevice() {
   return device;
 }
 
-it('opens on a full disk and says so', async () => {
+it('opens on a full disk', async () => {
+  await renderApp(createTestDevice({ isDiskFull: true }));
+
+  expect(await screen.findByRole('heading', { name: 'Groups' })).toBeVisible();
+});
+
+it('says that the disk is full', async () => {
   await renderApp(createTestDevice({ isDiskFull: true }));
 
   expect(await screen.findByText('Storage is full')).toBeVisible();
-  expect(screen.getByRole('heading', { name: 'Groups' })).toBeVisible();
 });
 
 it('drops the warning when the user returns after freeing space', async () => {

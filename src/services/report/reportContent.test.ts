@@ -1,7 +1,7 @@
 import { addAssignee, addPhoto } from 'dev/sampleData/builders';
 import { describeScope } from 'src/domain/reportLabels';
 import type { ReportOptions } from 'src/types/report';
-import { createReportContext } from 'test/support/reportSupport';
+import { createReportContext, REPORT_DATE } from 'test/support/reportSupport';
 import { collectAssigneeContents } from './assigneeContents';
 
 function createSite() {
@@ -83,7 +83,7 @@ describe('one report per assignee', () => {
       workspace,
       project.id,
       settings,
-      '2027-01-08',
+      REPORT_DATE,
     )!;
   }
 
