@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { intersection, noop } from 'es-toolkit';
 import { AppError } from 'src/domain/errors';
+import { createSyncError } from 'src/domain/sync/syncErrors';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
+import type { Actions } from 'src/store/actions/createActions';
 import {
   getAssignee,
   getRole,
@@ -9,6 +11,7 @@ import {
   listPhotos,
 } from 'src/store/queries';
 import { SIGNED_OUT_SESSION } from 'src/store/session';
+import type { Issue } from 'src/types/records';
 import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
 import {
   LAPSED_STATUS,
@@ -206,6 +209,52 @@ describe('keeping the groups', () => {
 
     expect(sync.syncNow).not.toHaveBeenCalled();
     expect(media.downloadAllOriginals).toHaveBeenCalled();
+  });
+
+  it('succeeds when only the server knows of a lapse', async () => {
+    const context = await launchWithAccountGroup();
+    context.sync.syncNow.mockRejectedValue(
+      createSyncError('premium_required', 'expiresAt has passed'),
+    );
+
+    await context.deleteAccount();
+
+    expect(listVisibleGroupNames(context)).toEqual(['Block A']);
+  });
+
+  it.each<[string, (actions: Actions, issue: Issue) => void]>([
+    ['group', (actions, issue) => actions.deleteGroup(issue.groupId)],
+    ['project', (actions, issue) => actions.deleteProject(issue.projectId)],
+  ])(
+    'includes a %s whose earlier copy was deleted',
+    async (_recordName, deleteCopy) => {
+      const { account, actions, deleteAccount, gateway, stores } =
+        await launchWithAccountGroup();
+      const local = stores.workspaces.openWorkspace('local');
+      gateway.setAccount(null);
+      await account.recoverRevokedGroups();
+      deleteCopy(actions, listAllIssues(local)[0]);
+      await account.signIn(TEST_CREDENTIALS);
+
+      await deleteAccount();
+
+      expect(listAllIssues(local)).toHaveLength(1);
+    },
+  );
+
+  it('reuses no id of an earlier copy that was moved into the account', async () => {
+    const { account, deleteAccount, gateway, stores, workspace } =
+      await launchWithAccountGroup();
+    gateway.setAccount(null);
+    await account.recoverRevokedGroups();
+    await account.signIn(TEST_CREDENTIALS);
+    await account.move.acceptMove();
+    const accountIds = readWorkspaceContent(workspace).recordIds;
+
+    await deleteAccount();
+
+    const { recordIds } = readWorkspaceContent(stores.workspaces.getActive());
+    expect(intersection(recordIds, accountIds)).toEqual([]);
   });
 
   it('keeps the account when a download fails', async () => {

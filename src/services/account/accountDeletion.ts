@@ -57,7 +57,11 @@ export function createAccountDeletion(
       }
     } catch (error) {
       // The copy includes the changes that the server did not accept.
-      if (!hasErrorCode(error, 'unsent_changes')) {
+      // The server can know of a lapse before the cached entitlement does.
+      if (
+        !hasErrorCode(error, 'unsent_changes') &&
+        !hasErrorCode(error, 'premium_required')
+      ) {
         throw error;
       }
     }

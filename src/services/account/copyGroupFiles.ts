@@ -26,8 +26,13 @@ async function copyFileOnce(
   }
   const temporaryPath = `${files.cacheDirectory}/${createUuid()}`;
   await files.createDirectory(targetPath.slice(0, targetPath.lastIndexOf('/')));
-  await files.copyFile(sourcePath, temporaryPath);
-  await files.moveFile(temporaryPath, targetPath);
+  try {
+    await files.copyFile(sourcePath, temporaryPath);
+    await files.moveFile(temporaryPath, targetPath);
+  } catch (error) {
+    await files.removePath(temporaryPath);
+    throw error;
+  }
 }
 
 async function copyDirectoryFiles(

@@ -1,10 +1,13 @@
 import { identity, partition, uniq } from 'es-toolkit';
 import { mergeRecord } from 'src/domain/sync/mergeRecord';
+import { getProtectedIds } from 'src/services/cleanup/protectedIds';
 import { listRecordTree } from 'src/services/purgeRecord';
+import { getSentReportDirectory } from 'src/services/report/reportPaths';
+import type { ServiceContext } from 'src/services/serviceContext';
 import { listOwnedGroups } from 'src/store/queries';
 import type { RecordKey } from 'src/store/recordStore';
 import type { StoredMap } from 'src/store/storedMap';
-import type { FileSystem } from 'src/types/device';
+import type { Workspace } from 'src/store/workspace';
 import type {
   CollectionName,
   EntryOf,
@@ -83,15 +86,36 @@ function copyEntry<C extends CollectionName>(
   );
 }
 
+/** Frees the space of a failed copy, keeping the files that `target` refers to. */
+async function removeUnreferencedCopies(
+  { adapters, photos }: ServiceContext,
+  target: Workspace,
+  photoIds: string[],
+  reportIds: string[],
+): Promise<void> {
+  const protectedIds = getProtectedIds(target);
+  for (const id of photoIds) {
+    if (!target.records.tables.photos.getEntry(id) && !protectedIds.has(id)) {
+      await photos.removePhotoFiles(target, id);
+    }
+  }
+  for (const id of reportIds) {
+    if (!(id in target.reports.getState())) {
+      await adapters.files.removePath(getSentReportDirectory(target, id));
+    }
+  }
+}
+
 /**
  * Copies the groups that `source` owns to `target`, with their records, drafts,
  * sent reports and files. Repeating it completes an interrupted copy, and keeps
  * the edits that were made on either side in between.
  */
 export async function copyGroups(
-  files: FileSystem,
+  context: ServiceContext,
   { getTargetId = identity, onProgress, ...workspaces }: CopyRequest,
 ): Promise<void> {
+  const { files } = context.adapters;
   const { source, target } = workspaces;
   // Tombstones are included, so that no issue number is reused.
   const recordKeys: RecordKey[] = listOwnedGroups(source).flatMap(({ id }) =>
@@ -113,12 +137,22 @@ export async function copyGroups(
     ].map(({ id }) => id),
   );
 
-  for (const report of reports) {
-    await copyReportFiles(files, workspaces, report.id);
-  }
-  for (const [index, id] of photoIds.entries()) {
-    await copyPhotoFiles(files, workspaces, id, targetIds.get(id) ?? id);
-    onProgress?.(((index + 1) / photoIds.length) * 100);
+  try {
+    for (const report of reports) {
+      await copyReportFiles(files, workspaces, report.id);
+    }
+    for (const [index, id] of photoIds.entries()) {
+      await copyPhotoFiles(files, workspaces, id, targetIds.get(id) ?? id);
+      onProgress?.(((index + 1) / photoIds.length) * 100);
+    }
+  } catch (error) {
+    await removeUnreferencedCopies(
+      context,
+      target,
+      photoIds.map(id => targetIds.get(id) ?? id),
+      reports.map(report => report.id),
+    );
+    throw error;
   }
 
   const [groupKeys, descendantKeys] = partition(

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { addIssue } from 'dev/sampleData/builders';
 import { getIssue, getRole } from 'src/store/queries';
 import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
@@ -200,6 +201,49 @@ describe('a move on a full disk', () => {
     expect(context.account.move.declineMove).toThrow('isDiskFull=true');
 
     expect(getMoveStatus(context)).toBe('idle');
+  });
+
+  it('frees the space of the files that it had copied', async () => {
+    const { account, adapters, target } = await subscribeWithLocalGroup();
+    const { copyFile } = adapters.files;
+    jest
+      .spyOn(adapters.files, 'copyFile')
+      .mockImplementationOnce(copyFile)
+      .mockImplementationOnce(copyFile)
+      .mockRejectedValue(new Error('ENOSPC'));
+
+    await account.move.acceptMove();
+
+    expect(readWorkspaceContent(target).files).toEqual({});
+  });
+
+  async function dismissAndSignOut() {
+    const context = await subscribeWithLocalGroup();
+    const move = context.account.move.acceptMove();
+    context.device.controls.setState({ isDiskFull: true });
+    await move;
+    attempt(context.account.move.declineMove);
+    context.device.controls.setState({ isDiskFull: false });
+    await context.account.signOut();
+    return context;
+  }
+
+  it('is not resumed for an account that has signed out', async () => {
+    const { device } = await dismissAndSignOut();
+
+    const relaunched = launchAccountService(device);
+    await waitUntil(() => getMoveStatus(relaunched) === 'idle');
+
+    expect(listVisibleGroupNames(relaunched)).toEqual(['Block A']);
+  });
+
+  it("does not redirect the next account's move", async () => {
+    const context = await dismissAndSignOut();
+    await signInAsPremium(context, 'other@example.com');
+
+    await context.account.move.acceptMove();
+
+    expect(listVisibleGroupNames(context)).toEqual(['Block A']);
   });
 
   it('succeeds when it is retried with free space', async () => {

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { getUserMessage } from 'src/domain/errors';
 import type { BackupService } from 'src/services/backup/backupService';
@@ -32,7 +33,7 @@ export function createWorkspaceMove(
   context: ServiceContext,
   backup: Pick<BackupService, 'clearWorkspaceBackup'>,
 ): WorkspaceMove {
-  const { adapters, photos, stores } = context;
+  const { photos, stores } = context;
   const { session, workspaces } = stores;
   const { operations } = workspaces;
   const state = createStore<MoveState>(() => ({ status: 'idle' }));
@@ -48,7 +49,7 @@ export function createWorkspaceMove(
 
   function updateQuestion(): void {
     const { status } = state.getState();
-    if (status === 'idle' || status === 'asking') {
+    if (status !== 'moving') {
       const shouldAsk =
         session.getState().isMoveUndecided && listMovableGroups().length > 0;
       setState({ status: shouldAsk ? 'asking' : 'idle' });
@@ -65,7 +66,7 @@ export function createWorkspaceMove(
     const groups = listOwnedGroups(source);
     operations.update({ moveTargetId: targetId });
     await photos.waitForPreparedImages();
-    await copyGroups(adapters.files, {
+    await copyGroups(context, {
       source,
       target: workspaces.openWorkspace(targetId),
       onProgress: percent => setState({ status: 'moving', percent }),
@@ -78,8 +79,7 @@ export function createWorkspaceMove(
   }
 
   async function acceptMove(): Promise<void> {
-    const targetId =
-      operations.getState().moveTargetId ?? workspaces.getActive().id;
+    const targetId = workspaces.getActive().id;
     if (
       targetId === LOCAL_WORKSPACE_ID ||
       state.getState().status === 'moving'
@@ -95,14 +95,23 @@ export function createWorkspaceMove(
     }
   }
 
+  /** A move into a signed-out or deleted account would hide the local groups. */
+  function resumeMove(): void {
+    const { moveTargetId } = operations.getState();
+    if (moveTargetId === workspaces.getActive().id) {
+      acceptMove();
+    } else if (moveTargetId) {
+      // On a full disk, the next launch repeats the write.
+      attempt(() => operations.update({ moveTargetId: null }));
+    }
+  }
+
   return {
     state,
     listMovableGroups,
     acceptMove,
     start() {
-      if (operations.getState().moveTargetId) {
-        acceptMove();
-      }
+      resumeMove();
       updateQuestion();
       return workspaces.subscribe(updateQuestion);
     },
