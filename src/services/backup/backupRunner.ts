@@ -24,8 +24,8 @@ export interface BackupRunner {
   prepareBackup(): Promise<void>;
   /**
    * Replaces a workspace's backup with a cleared marker, and writes no other
-   * until the next launch. Call it before removeWorkspace, or that launch could
-   * import the snapshot again.
+   * until the next launch or until the workspace is created again. Call it before
+   * removeWorkspace, or that launch could import the snapshot again.
    */
   clearWorkspaceBackup(workspaceId: string): Promise<void>;
 }
@@ -33,7 +33,7 @@ export interface BackupRunner {
 export function createBackupRunner(context: BackupContext): BackupRunner {
   const { stores } = context;
   const queue = new PQueue({ concurrency: 1 });
-  const clearedWorkspaceIds = new Set<string>();
+  const clearedWorkspaces = new WeakSet<Workspace>();
   const activity = createStore<BackupActivity>(() => ({
     isPreparing: false,
     failureMessage: null,
@@ -43,7 +43,7 @@ export function createBackupRunner(context: BackupContext): BackupRunner {
     return (
       isPremium(stores) &&
       workspace === stores.workspaces.getActive() &&
-      !clearedWorkspaceIds.has(workspace.id)
+      !clearedWorkspaces.has(workspace)
     );
   }
 
@@ -87,7 +87,7 @@ export function createBackupRunner(context: BackupContext): BackupRunner {
       queue.add(() => restoreBackups(context, onProgress)),
     prepareBackup: () => queue.add(backUpActiveWorkspace),
     clearWorkspaceBackup(workspaceId) {
-      clearedWorkspaceIds.add(workspaceId);
+      clearedWorkspaces.add(stores.workspaces.openWorkspace(workspaceId));
       return queue.add(() => clearBackup(context, workspaceId));
     },
   };

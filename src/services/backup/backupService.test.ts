@@ -3,6 +3,7 @@ import { addIssue } from 'dev/sampleData/builders';
 import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
 import { purgeRecord } from 'src/services/purgeRecord';
 import {
+  activateBackupAccount,
   createPremiumDevice,
   getSnapshotFilePath,
   launchDevice,
@@ -181,6 +182,17 @@ describe('clearWorkspaceBackup', () => {
 
     expect(listBackupFiles(device)).toEqual(['cleared.json']);
     expect(readBackupSet(device, 'Android 12 cloud')).toContain('clearedAt');
+  });
+
+  it('lets an account that signs in again be backed up', async () => {
+    const device = await createPremiumDevice();
+    await device.backup.clearWorkspaceBackup(USER_ID);
+    device.stores.workspaces.removeWorkspace(USER_ID);
+    activateBackupAccount(device);
+
+    await device.backup.prepareBackup();
+
+    expect(listBackupFiles(device)).toContain('snapshot-1.jsonl');
   });
 
   it('leaves nothing for a new device to import', async () => {

@@ -114,6 +114,16 @@ describe('tombstones', () => {
     expect(existsSync(device.originalPath)).toBe(false);
   });
 
+  it('frees the saved photos of a deleted project that has a draft', async () => {
+    const device = await createFreeDevice();
+    await addDraftPhoto(device);
+    device.actions.deleteProject(device.project.id);
+
+    await launchOnDays(device, [0]);
+
+    expect(existsSync(device.originalPath)).toBe(false);
+  });
+
   it("keeps a draft's photo in a deleted project", async () => {
     const device = await createFreeDevice();
     const path = await addDraftPhoto(device);

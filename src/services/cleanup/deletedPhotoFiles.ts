@@ -20,11 +20,8 @@ export function createDeletedPhotoRemover({
     for (const tombstone of tombstones) {
       const protectedIds = getProtectedIds(workspace);
       const treeKeys = listRecordTree(workspace.records.tables, tombstone);
-      if (treeKeys.some(({ id }) => protectedIds.has(id))) {
-        continue;
-      }
       for (const { id } of treeKeys.filter(
-        key => key.collection === 'photos',
+        key => key.collection === 'photos' && !protectedIds.has(key.id),
       )) {
         await photos.removePhotoFiles(workspace, id);
       }
