@@ -1,4 +1,5 @@
 import { differenceBy } from 'es-toolkit';
+import { v4 as createUuid } from 'uuid';
 import type { RecordKey, RecordTables } from 'src/store/recordStore';
 import type { Workspace } from 'src/store/workspace';
 import type { CollectionName } from 'src/types/records';
@@ -28,6 +29,16 @@ export function listRecordTree(
   return [key, ...descendantKeys];
 }
 
+/** The server refuses a purged id, so the issue's draft is saved under another. */
+function detachDraft({ drafts }: Workspace, issueId: string): void {
+  const draft = Object.values(drafts.getState()).find(
+    ({ id, replacementId }) => (replacementId ?? id) === issueId,
+  );
+  if (draft) {
+    drafts.setItem({ ...draft, replacementId: createUuid() });
+  }
+}
+
 /**
  * Removes a record and its descendants from this device without tombstones,
  * together with their drafts, sent reports and files. The entries are removed
@@ -45,6 +56,7 @@ export async function purgeRecord(
   const purgedDrafts = Object.values(drafts.getState()).filter(isInTree);
   const purgedReports = Object.values(reports.getState()).filter(isInTree);
 
+  detachDraft(workspace, key.id);
   purgedDrafts.forEach(draft => drafts.removeItem(draft.id));
   purgedReports.forEach(report => reports.removeItem(report.id));
   records.runBatch(() =>
