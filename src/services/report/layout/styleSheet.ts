@@ -16,6 +16,8 @@ html {
 }
 .page { position: relative; overflow: hidden; white-space: pre-wrap; overflow-wrap: anywhere; }
 .page + .page { page-break-before: always; }
+/* Spares the printer its search for page breaks inside each page. */
+.page { contain: strict; }
 /* Skips the layout that precedes printing. The cover still loads every font. */
 @media screen { .page + .page { content-visibility: auto; } }
 main, p { unicode-bidi: plaintext; }
