@@ -111,6 +111,8 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
+  // No flexShrink: Yoga ignores the flexBasis of a row's only flexible child
+  // when it both grows and shrinks, and `trailing` would then never wrap.
+  titles: { flexGrow: 1, flexBasis: '42%' },
   wideTitles: { flexBasis: '75%' },
 });
