@@ -26,6 +26,7 @@
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         tools:node="remove" />
 
+    <!-- The text is English only, and a right-to-left layout would mirror the markup handles. -->
     <application
         android:name=".MainApplication"
         android:label="@string/app_name"
@@ -35,7 +36,7 @@
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="false">
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
