@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { joinDetails } from 'src/domain/text';
+import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import { TONE_COLORS, type Tone } from 'src/theme/colors';
 import { useTheme } from 'src/theme/theme';
 import { RADII, SPACING } from 'src/theme/tokens';
@@ -32,6 +34,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { content, container } = TONE_COLORS[tone];
   const backgroundColor = useTheme().colors[container];
+  useAnnouncement(tone === 'error' ? joinDetails([title, message]) : undefined);
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}

@@ -23,7 +23,8 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Switch ignores aria-label.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           hitSlop={SPACING.md}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import { createStylesHook, useTheme } from 'src/theme/theme';
 import {
   MAX_FONT_SCALE,
@@ -42,6 +43,7 @@ export function TextField({
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const length = inputProps.value?.length ?? 0;
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (

@@ -70,7 +70,11 @@ export function PendingTile(): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.tile, styles.pending, { width: tileSize }]}>
-      <ActivityIndicator aria-label="Adding photo" color={colors.primary} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel="Adding photo"
+        color={colors.primary}
+      />
     </View>
   );
 }
