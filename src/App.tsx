@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -26,9 +26,7 @@ export function App({ adapters }: AppProps): ReactElement {
       <SafeAreaProvider>
         <KeyboardProvider>
           <ErrorBoundary
-            fallbackRender={({ error, resetErrorBoundary }) => (
-              <FatalErrorScreen error={error} onRestart={resetErrorBoundary} />
-            )}
+            fallbackRender={renderFatalError}
             onError={() => adapters.system.hideSplash()}
           >
             <LoadedApp adapters={adapters} />
@@ -39,11 +37,22 @@ export function App({ adapters }: AppProps): ReactElement {
   );
 }
 
+function renderFatalError({
+  error,
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
+  return <FatalErrorScreen error={error} onRestart={resetErrorBoundary} />;
+}
+
 function LoadedApp({ adapters }: AppProps): ReactElement {
   const [services] = useState(() => createServices(adapters));
   const appearance = useStore(
     services.stores.settings,
     settings => settings.appearance,
+  );
+  useEffect(
+    () => adapters.system.setAppearance(appearance),
+    [adapters, appearance],
   );
   return (
     <ServicesContext value={services}>

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { Appearance } from 'react-native';
 import { describeEachPlatform } from 'test/native/platform';
 import { createSystem } from './system';
 
@@ -16,3 +17,18 @@ it('has the version in package.json', () => {
 
   expect(createSystem().appVersion).toBe(version);
 });
+
+it.each([
+  ['system', 'unspecified'],
+  ['light', 'light'],
+  ['dark', 'dark'],
+] as const)(
+  'applies appearance=%s as colorScheme=%s',
+  (appearance, expected) => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+    createSystem().setAppearance(appearance);
+
+    expect(setColorScheme).toHaveBeenLastCalledWith(expected);
+  },
+);

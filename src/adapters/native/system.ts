@@ -1,4 +1,4 @@
-import { Linking, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getCountry } from 'react-native-localize';
 import type { System } from 'src/types/device';
@@ -13,5 +13,9 @@ export function createSystem(): System {
     openAppSettings: () => Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
     hideSplash: () => BootSplash.hide({ fade: true }),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
   };
 }
