@@ -37,6 +37,8 @@ function ToastCard({ tone, text, action }: ToastContent): ReactElement {
       </Typography>
       {action && (
         <Touchable
+          // Otherwise the toast's swipe takes a touch that moves by 2 pt.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             Toast.hide();
