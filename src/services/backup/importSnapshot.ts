@@ -5,6 +5,7 @@ import {
   getReducedPath,
 } from 'src/services/photos/photoPaths';
 import { getSentReportsRootDirectory } from 'src/services/report/reportPaths';
+import { removeSyncCursors } from 'src/services/sync/syncCursors';
 import type { Workspace } from 'src/store/workspace';
 import type { FileSystem } from 'src/types/device';
 import type { BackupContext } from './backupContext';
@@ -76,6 +77,8 @@ export async function importSnapshot(
   const stepCount = batches.length + listing.copies.length;
   let completedStepCount = 0;
 
+  // The snapshot can hold records whose purge an earlier sync has passed.
+  removeSyncCursors(workspace);
   for (const batch of batches) {
     await importItems(files, workspace, batch);
     onProgress(++completedStepCount / stepCount);

@@ -1,6 +1,7 @@
+import { partition } from 'es-toolkit';
 import { purgeRecord } from 'src/services/purgeRecord';
 import type { SyncContext } from './syncContext';
-import { listRefusedEntries, setSyncState } from './unsentEntries';
+import { listRefusedEntries } from './unsentEntries';
 
 /**
  * Removes the refused records that the server never had, and makes the next
@@ -10,11 +11,22 @@ export async function discardRefusedEntries(
   context: SyncContext,
 ): Promise<void> {
   const { workspace, cursors } = context;
-  for (const refused of listRefusedEntries(workspace)) {
+  const [editedEntries, newEntries] = partition(
+    listRefusedEntries(workspace),
+    ({ entry }) => entry.hasSynced,
+  );
+  for (const { collection, groupId, entry } of editedEntries) {
+    cursors.resetCursor(groupId);
+    workspace.records.writeEntry(collection, {
+      ...entry,
+      // Cleanup would remove the photo files beneath a synced tombstone.
+      record: { ...entry.record, deleted: false },
+      syncState: 'synced',
+    });
+  }
+  for (const refused of newEntries) {
     cursors.resetCursor(refused.groupId);
-    if (refused.entry.hasSynced) {
-      setSyncState(workspace, [refused], 'synced');
-    } else if (refused.collection !== 'groups') {
+    if (refused.collection !== 'groups') {
       await purgeRecord(context, workspace, refused);
     }
   }

@@ -15,23 +15,28 @@ import type { SyncContext } from './syncContext';
 import { announceDeletedEdits } from './syncNotices';
 import {
   acknowledgeEntry,
-  listWaitingEntries,
+  listUnsentEntries,
   setSyncState,
   type UnsentEntry,
 } from './unsentEntries';
 
 /**
  * Parents first, and issues in number order. Deleted assignees go last, so that
- * the server has few issues left to unassign in their transaction.
+ * the server has few issues left to unassign in their transaction. Refused
+ * records accompany the waiting ones, which can refer to them.
  */
 function listEntriesToPush(
   workspace: Workspace,
   groupId: string,
 ): UnsentEntry[] {
+  const unsentEntries = listUnsentEntries(workspace).filter(
+    unsent => unsent.groupId === groupId && unsent.collection !== 'groups',
+  );
+  if (!unsentEntries.some(({ entry }) => entry.syncState === 'dirty')) {
+    return [];
+  }
   const [deletedAssignees, otherEntries] = partition(
-    listWaitingEntries(workspace).filter(
-      unsent => unsent.groupId === groupId && unsent.collection !== 'groups',
-    ),
+    unsentEntries,
     ({ collection, entry }) =>
       collection === 'assignees' && entry.record.deleted,
   );

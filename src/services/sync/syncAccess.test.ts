@@ -1,6 +1,8 @@
-import { addIssue } from 'dev/sampleData/builders';
+import { noop } from 'es-toolkit';
+import { addAssignee, addIssue } from 'dev/sampleData/builders';
 import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
-import { getGroup, getRole, listIssues } from 'src/store/queries';
+import { getGroup, getIssue, getRole, listIssues } from 'src/store/queries';
+import type { MemberRole } from 'src/types/sharing';
 import type { GroupDocument } from 'src/types/sync';
 import type { FakeSyncServer } from 'test/fakes/fakeSyncServer';
 import { installFakeTimers } from 'test/sync/fakeTimers';
@@ -236,5 +238,44 @@ describe('the unsent changes of an editor who became a viewer', () => {
 
     expect(listTitles(member)).toEqual([issue.title]);
     expect(member.sync.status.getState().phase).toBe('upToDate');
+  });
+});
+
+describe('an editor who is made a viewer while offline', () => {
+  async function launchOfflineEditor() {
+    const scenario = await createSyncScenario();
+    const member = await scenario.launchMember('editor');
+    member.setOnline(false);
+    function setRole(role: MemberRole) {
+      scenario.server.setMembership(scenario.groupId, 'member', { role });
+      return reconnectDevice(member);
+    }
+    return { ...scenario, member, setRole };
+  }
+
+  it('keeps an assignment to a refused assignee on editing the issue again', async () => {
+    const { phone, member, groupId, issue, setRole, setTitle } =
+      await launchOfflineEditor();
+    const assigneeId = addAssignee(member, groupId).id;
+    member.actions.updateIssues([issue.id], { assigneeId });
+    await setRole('viewer');
+    await setRole('editor');
+
+    setTitle(member, 'Edited');
+    await passDebounce();
+
+    expect(getIssue(phone.workspace, issue.id)).toMatchObject({ assigneeId });
+  });
+
+  it('undoes a discarded deletion without waiting for a pull', async () => {
+    const { member, projectId, issue, setRole, getTitle } =
+      await launchOfflineEditor();
+    member.actions.deleteProject(projectId);
+    await setRole('viewer');
+    member.setOnline(false);
+
+    await member.sync.discardRefusedChanges().catch(noop);
+
+    expect(getTitle(member)).toBe(issue.title);
   });
 });

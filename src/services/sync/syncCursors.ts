@@ -26,6 +26,8 @@ interface StoredCursors {
   quarantinedCount: number;
 }
 
+const STORAGE_KEY = 'syncCursors';
+
 const INITIAL_CURSOR: GroupCursor = {
   ...INITIAL_SYNC_STATE.collectionUpdatedAt,
   deletionsThrough: 0,
@@ -45,7 +47,7 @@ export function isCursorCurrent(
 
 /** No backup includes the cursors, so a restored device pulls everything. */
 export function loadSyncCursors({ storage }: Workspace): SyncCursors {
-  const stored = createStoredValue<StoredCursors>(storage, 'syncCursors', {
+  const stored = createStoredValue<StoredCursors>(storage, STORAGE_KEY, {
     cursorsByGroupId: {},
     quarantinedCount: 0,
   });
@@ -74,4 +76,9 @@ export function loadSyncCursors({ storage }: Workspace): SyncCursors {
       }),
     resetCursor: groupId => saveCursors(omit(cursorsByGroupId, [groupId])),
   };
+}
+
+/** Makes the workspace's next sync session pull everything. */
+export function removeSyncCursors({ storage }: Workspace): void {
+  storage.removeValue(STORAGE_KEY);
 }

@@ -61,12 +61,18 @@ export function announceDeletedEdits(
   deletedKeys: RecordKey[],
 ): void {
   const { tables } = context.workspace.records;
-  const hasUnsentEdit = deletedKeys
-    .filter(({ collection, id }) => tables[collection].getRecord(id))
+  const drafts = Object.values(context.workspace.drafts.getState());
+  const liveKeys = deletedKeys.filter(({ collection, id }) =>
+    tables[collection].getRecord(id),
+  );
+  const hasDraft = liveKeys.some(({ id }) =>
+    drafts.some(draft => draft.groupId === id || draft.projectId === id),
+  );
+  const hasUnsentEdit = liveKeys
     .flatMap(key => listRecordTree(tables, key))
     .map(({ collection, id }) => tables[collection].getEntry(id)!)
     .some(({ record, syncState }) => syncState !== 'synced' && !record.deleted);
-  if (hasUnsentEdit) {
+  if (hasUnsentEdit || hasDraft) {
     publishSyncNotice(
       context,
       'info',

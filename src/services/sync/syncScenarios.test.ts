@@ -2,8 +2,13 @@ import { addIssue } from 'dev/sampleData/builders';
 import { DAY_MS } from 'src/domain/durations';
 import { clearSession } from 'src/services/account/sessionCache';
 import { createBackupService } from 'src/services/backup/backupService';
+import { createDraftService } from 'src/services/drafts/draftService';
 import { listAllIssues, listGroups } from 'src/store/queries';
-import { restoreToNewDevice } from 'test/support/backupDevice';
+import {
+  createReplacementDevice,
+  launchDevice as launchBackupDevice,
+  restoreToNewDevice,
+} from 'test/support/backupDevice';
 import { activateAccount } from 'test/support/memberships';
 import { createTestDevice } from 'test/support/testDevice';
 import { installFakeTimers } from 'test/sync/fakeTimers';
@@ -58,6 +63,21 @@ describe('a device that is offline for 31 days', () => {
     ]);
   });
 
+  it('saves the draft of a purged issue as a new issue', async () => {
+    const { server, phone, tablet, issue, projectId } =
+      await deleteWhileTabletIsOffline();
+    const drafts = createDraftService(tablet);
+    const target = { projectId, issueId: issue.id };
+    drafts.changeFields(target, { title: 'From the draft' });
+    await server.purgeTombstones();
+    await reconnectDevice(tablet);
+
+    await drafts.saveIssue(target);
+    await passDebounce();
+
+    expect(listTitles(phone)).toEqual(['From the phone', 'From the draft']);
+  });
+
   it('notices a purge that runs during its pull', async () => {
     const { server, tablet } = await deleteWhileTabletIsOffline();
     const { fetchPage } = tablet.adapters.syncGateway;
@@ -81,6 +101,21 @@ describe('a device that is offline for 31 days', () => {
 
     expect(phone.sync.status.getState().receivedCount).toBe(0);
   });
+});
+
+it('announces that the deletion of a project has ended a draft', async () => {
+  const { phone, tablet, issue, projectId } = await createSyncScenario();
+  createDraftService(tablet).changeFields(
+    { projectId, issueId: issue.id },
+    { title: 'Unsaved' },
+  );
+
+  phone.actions.deleteProject(projectId);
+  await passDebounce();
+
+  expect(tablet.noticeTexts).toEqual([
+    'Something you edited had been deleted on another device.',
+  ]);
 });
 
 describe('two accounts on one device', () => {
@@ -182,6 +217,20 @@ describe('a device that is restored from a backup', () => {
     await launchRestoredDevice();
 
     expect(listTitles(phone)).toEqual([issue.title, 'Unsent']);
+  });
+
+  it('drops a purged record that a postponed restore adds after a sync', async () => {
+    const { server, phone, source, issue, launchDevice } =
+      await backUpUnsentIssue();
+    phone.actions.deleteIssues([issue.id]);
+    await passDebounce();
+    await server.purgeTombstones(Date.now() + 31 * DAY_MS);
+    const device = createReplacementDevice(source, 'Android 12 cloud');
+    (await launchDevice('owner', device)).stop();
+
+    await launchBackupDevice(device).backup.restoreBackups();
+
+    expect(listTitles(await launchDevice('owner', device))).toEqual(['Unsent']);
   });
 
   it('drops a record that was deleted and purged after the backup', async () => {
