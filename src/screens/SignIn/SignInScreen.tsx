@@ -18,6 +18,7 @@ import {
 } from 'src/domain/accountSchemas';
 import { getUserMessage } from 'src/domain/errors';
 import { useSession } from 'src/hooks/useAppState';
+import { useCloseScreen } from 'src/hooks/useCloseScreen';
 import { useServices } from 'src/hooks/useServices';
 import { SPACING } from 'src/theme/tokens';
 import type { Credentials } from 'src/types/account';
@@ -38,7 +39,7 @@ const MODES = {
   create_account: {
     title: 'Create your account',
     introduction:
-      'An account holds your subscription, so Premium works on all your devices.',
+      'An account holds your subscription, so premium works on all your devices.',
     submitLabel: 'Create account',
     resolver: yupResolver(newAccountSchema),
     passwordProps: {
@@ -55,6 +56,7 @@ export function SignInScreen({
 }: ScreenProps<'SignIn'>): ReactElement {
   const { account } = useServices();
   const { revokedAccount } = useSession();
+  const closeScreen = useCloseScreen();
   const isNewAccount = route.params.mode === 'create_account';
   const mode = MODES[route.params.mode];
   const [isResetOpen, setIsResetOpen] = useState(false);
@@ -73,10 +75,7 @@ export function SignInScreen({
       await (isNewAccount
         ? account.createAccount(credentials)
         : account.signIn(credentials));
-      // The user may have left while the request was in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     } catch (error) {
       setOutcome({ tone: 'error', message: getUserMessage(error) });
     }
