@@ -58,11 +58,19 @@ it('removes the groups on request', async () => {
   expect(await screen.findByText(/^No groups yet/)).toBeVisible();
 });
 
-it('shows a wrong password and keeps the account', async () => {
-  const { gateway } = await renderDeleteAccount();
+it('says that the password is wrong', async () => {
+  await renderDeleteAccount();
 
   await confirmDeletion('wrong');
 
   expect(await screen.findByText(/^Wrong e-mail address/)).toBeOnTheScreen();
+});
+
+it('keeps the account after a wrong password', async () => {
+  const { gateway } = await renderDeleteAccount();
+
+  await confirmDeletion('wrong');
+  await screen.findByText(/^Wrong e-mail address/);
+
   expect(gateway.hasUser(TEST_CREDENTIALS.email)).toBe(true);
 });

@@ -23,12 +23,20 @@ it('returns to Settings with the account after signing in', async () => {
   expect(await screen.findByText('site@example.com')).toBeVisible();
 });
 
-it('shows a refusal and keeps the typed text', async () => {
+it('shows a refusal', async () => {
   await fillForm('Sign in', 'wrong');
 
   await pressButton('Sign in');
 
   expect(await screen.findByText(/Wrong e-mail address/)).toBeVisible();
+});
+
+it('keeps the typed password after a refusal', async () => {
+  await fillForm('Sign in', 'wrong');
+
+  await pressButton('Sign in');
+  await screen.findByText(/Wrong e-mail address/);
+
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong');
 });
 
