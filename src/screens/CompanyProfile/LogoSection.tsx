@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { Banner } from 'src/components/Banner';
 import { ListCard } from 'src/components/ListCard';
 import { ListRow } from 'src/components/ListRow';
 import { Section } from 'src/components/Section';
+import { Spinner } from 'src/components/Spinner';
 import { showError } from 'src/hooks/toasts';
 import { useSetting } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
-import { useTheme } from 'src/theme/theme';
 
 export function LogoSection(): ReactElement {
   const { adapters, reports } = useServices();
-  const { colors } = useTheme();
   const hasLogo = useSetting('logoUri') !== null;
   const [status, setStatus] = useState<'idle' | 'picking' | 'denied'>('idle');
 
@@ -38,7 +36,7 @@ export function LogoSection(): ReactElement {
           <ListRow
             icon="image"
             title="Adding the logo…"
-            trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+            trailing={<Spinner />}
           />
         ) : (
           <ListRow

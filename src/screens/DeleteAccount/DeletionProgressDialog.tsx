@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from 'src/components/Card';
 import { Overlay } from 'src/components/Overlay';
+import { Spinner } from 'src/components/Spinner';
 import { Typography } from 'src/components/Typography';
 import type { DeletionStep } from 'src/services/account/accountDeletion';
-import { useTheme } from 'src/theme/theme';
 import { RADII, SPACING } from 'src/theme/tokens';
 
 const STEP_LABELS: Record<DeletionStep, string> = {
@@ -21,11 +21,10 @@ export function DeletionProgressDialog({
 }: {
   step: DeletionStep;
 }): ReactElement {
-  const { colors } = useTheme();
   return (
     <Overlay position="center" onClose={noop}>
       <Card style={styles.dialog}>
-        <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+        <Spinner size="large" />
         <Typography
           role="status"
           aria-live="polite"

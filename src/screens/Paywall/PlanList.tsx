@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from 'src/components/Card';
+import { Spinner } from 'src/components/Spinner';
 import { Typography } from 'src/components/Typography';
 import { getYearlySavingPercent } from 'src/domain/plans';
-import { useTheme } from 'src/theme/theme';
 import { SPACING } from 'src/theme/tokens';
 import type { Plan, PlanId } from 'src/types/billing';
 import { PlanOption } from './PlanOption';
@@ -22,11 +22,10 @@ export function PlanList({
   isDisabled,
   onSelect,
 }: PlanListProps): ReactElement {
-  const { colors } = useTheme();
   if (!plans) {
     return (
       <Card style={styles.placeholder}>
-        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Spinner />
         <Typography role="status" variant="secondary" color="mutedForeground">
           Loading prices…
         </Typography>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Section } from 'src/components/Section';
 import { SegmentedControl } from 'src/components/SegmentedControl';
-import { tryAction } from 'src/hooks/toasts';
 import { useSetting } from 'src/hooks/useAppState';
-import { useServices } from 'src/hooks/useServices';
+import { useUpdateSettings } from 'src/hooks/useUpdateSettings';
 import type { Appearance } from 'src/types/settings';
 
 const APPEARANCE_LABELS: Record<Appearance, string> = {
@@ -13,16 +12,14 @@ const APPEARANCE_LABELS: Record<Appearance, string> = {
 };
 
 export function AppearanceSection(): ReactElement {
-  const { settings } = useServices().stores;
+  const updateSettings = useUpdateSettings();
   return (
     <Section title="Appearance">
       <SegmentedControl
         label="Appearance"
         options={APPEARANCE_LABELS}
         value={useSetting('appearance')}
-        onChange={appearance =>
-          tryAction(() => settings.update({ appearance }))
-        }
+        onChange={appearance => updateSettings({ appearance })}
       />
     </Section>
   );

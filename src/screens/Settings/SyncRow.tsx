@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ListRow } from 'src/components/ListRow';
 import { ProgressBar } from 'src/components/ProgressBar';
+import { Spinner } from 'src/components/Spinner';
 import { Typography } from 'src/components/Typography';
 import { useSyncSummary } from 'src/components/useSyncSummary';
-import { useTheme } from 'src/theme/theme';
 import { SPACING } from 'src/theme/tokens';
 import type { SyncPhase } from 'src/types/sync';
 import { RefusedChangesBanner } from './RefusedChangesBanner';
@@ -19,7 +19,6 @@ const ACTION_LABELS: Partial<Record<SyncPhase, string>> = {
 export function SyncRow(): ReactElement {
   const { phase, icon, iconColor, text, percent, refusedCount, requestSync } =
     useSyncSummary();
-  const { colors } = useTheme();
   const actionLabel = ACTION_LABELS[phase];
   return (
     <View>
@@ -33,9 +32,7 @@ export function SyncRow(): ReactElement {
         onPress={requestSync}
         trailing={
           <>
-            {phase === 'syncing' && percent === null && (
-              <ActivityIndicator aria-hidden color={colors.primary} />
-            )}
+            {phase === 'syncing' && percent === null && <Spinner />}
             {actionLabel && (
               <Typography variant="strong" color="primary">
                 {actionLabel}
