@@ -6,6 +6,7 @@ import { Button } from 'src/components/Button';
 import { ScrollContent } from 'src/components/ScrollContent';
 import { Typography } from 'src/components/Typography';
 import { formatPlanPrice } from 'src/domain/plans';
+import { getRenewalTerms } from 'src/domain/storeDetails';
 import { useIsNarrowLayout, useIsWideLayout } from 'src/hooks/useLayout';
 import { useServices } from 'src/hooks/useServices';
 import { SPACING } from 'src/theme/tokens';
@@ -15,7 +16,6 @@ import { BenefitsCard } from './BenefitsCard';
 import { LegalFooter } from './LegalFooter';
 import { REASON_MESSAGES } from './offerText';
 import { PlanList } from './PlanList';
-import { getRenewalTerms } from './storeDetails';
 import { usePlans } from './usePlans';
 
 interface PaywallOfferProps {

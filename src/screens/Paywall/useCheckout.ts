@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { getUserMessage, hasErrorCode } from 'src/domain/errors';
+import { getNothingToRestoreMessage } from 'src/domain/storeDetails';
 import { useServices } from 'src/hooks/useServices';
 import { useSignInGate } from 'src/hooks/useSignInGate';
 import { isPremium } from 'src/store/createStores';
 import type { PlanId } from 'src/types/billing';
-import { getNothingToRestoreMessage } from './storeDetails';
 
 export type CheckoutState =
   | {

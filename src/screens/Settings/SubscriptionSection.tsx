@@ -3,15 +3,15 @@ import { ActivityIndicator } from 'react-native';
 import { ListCard } from 'src/components/ListCard';
 import { ListRow } from 'src/components/ListRow';
 import { Section } from 'src/components/Section';
+import {
+  getNothingToRestoreMessage,
+  STORE_DETAILS,
+} from 'src/domain/storeDetails';
 import { showError, showToast } from 'src/hooks/toasts';
 import { useAppNavigation } from 'src/hooks/useAppNavigation';
 import { useSession } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
 import { useSignInGate } from 'src/hooks/useSignInGate';
-import {
-  getNothingToRestoreMessage,
-  STORE_DETAILS,
-} from 'src/screens/Paywall/storeDetails';
 import { useTheme } from 'src/theme/theme';
 
 export function SubscriptionSection(): ReactElement {
