@@ -15,6 +15,14 @@ interface FakeUser {
   password: string;
 }
 
+export function createUnauthenticatedError() {
+  return new AppError(
+    'unauthenticated',
+    'no user is signed in',
+    'Sign in to continue.',
+  );
+}
+
 /**
  * An in-memory account server. It reports no session until one starts or ends,
  * like Firebase while it loads, so a session that a test has cached stays.
@@ -46,12 +54,12 @@ export function createFakeAccountGateway() {
   function requireUser() {
     const user = usersByEmail.get(getAccount()?.email ?? '');
     if (!user) {
-      throw new AppError('unauthenticated', 'no user', 'Sign in to continue.');
+      throw createUnauthenticatedError();
     }
     return user;
   }
 
-  function authenticate({ email, password }: Credentials) {
+  function checkCredentials({ email, password }: Credentials) {
     const user = usersByEmail.get(email);
     if (user?.password !== password) {
       throw new AppError(
@@ -87,7 +95,7 @@ export function createFakeAccountGateway() {
       return account;
     },
     async signIn(credentials) {
-      const account = authenticate(credentials);
+      const account = checkCredentials(credentials);
       setAccount(account);
       return account;
     },
@@ -105,7 +113,7 @@ export function createFakeAccountGateway() {
       return account;
     },
     async reauthenticate(password) {
-      authenticate({ email: requireUser().account.email, password });
+      checkCredentials({ email: requireUser().account.email, password });
     },
     async deleteAccount() {
       const { email, userId } = requireUser().account;

@@ -2,8 +2,10 @@ import type { Controls } from 'dev/standIns/controls';
 import { createFakePurchase } from 'dev/standIns/fakePurchase';
 import { createSimulatedBilling } from 'dev/standIns/simulatedBilling';
 import { computeEntitlement } from 'src/domain/entitlement';
-import { AppError } from 'src/domain/errors';
-import type { FakeAccountGateway } from './fakeAccountGateway';
+import {
+  createUnauthenticatedError,
+  type FakeAccountGateway,
+} from './fakeAccountGateway';
 
 /** The simulated store, which records entitlements in `accountGateway`. */
 export function createInMemoryBilling(
@@ -13,7 +15,7 @@ export function createInMemoryBilling(
   function requireUserId() {
     const userId = accountGateway.getUserId();
     if (!userId) {
-      throw new AppError('unauthenticated', 'no user', 'Sign in to continue.');
+      throw createUnauthenticatedError();
     }
     return userId;
   }

@@ -68,7 +68,7 @@ export function SignInScreen({
   const { isSubmitting } = form.formState;
   const clearOutcome = (): void => setOutcome(undefined);
 
-  async function authenticate(credentials: Credentials): Promise<void> {
+  async function submitCredentials(credentials: Credentials): Promise<void> {
     Keyboard.dismiss();
     clearOutcome();
     try {
@@ -83,7 +83,7 @@ export function SignInScreen({
 
   function submitForm(): void {
     if (!isSubmitting) {
-      form.handleSubmit(authenticate)();
+      form.handleSubmit(submitCredentials)();
     }
   }
 
