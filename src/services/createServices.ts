@@ -50,16 +50,22 @@ export function createServices<A extends ServiceAdapters>(
 ): Services<A> {
   const context = createServiceContext(adapters);
   const backup = createBackupService(context);
+  const drafts = createDraftService(context);
   const media = createMediaService(context);
   const sync = createSyncService(context);
-  const account = createAccountService(context, { backup, media, sync });
+  const account = createAccountService(context, {
+    backup,
+    drafts,
+    media,
+    sync,
+  });
   return {
     ...context,
     account,
     backup,
+    drafts,
     media,
     sync,
-    drafts: createDraftService(context),
     reminders: createReminderService(context),
     reports: createReportService(context),
     sharing: createSharingService(context, sync),

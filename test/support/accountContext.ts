@@ -1,6 +1,7 @@
 import { createFakePurchase } from 'dev/standIns/fakePurchase';
 import { computeEntitlement } from 'src/domain/entitlement';
 import { createAccountService } from 'src/services/account/accountService';
+import { createDraftService } from 'src/services/drafts/draftService';
 import { createServiceContext } from 'src/services/serviceContext';
 import { listGroups } from 'src/store/queries';
 import {
@@ -17,7 +18,7 @@ export const LAPSED_STATUS = computeEntitlement([
 ]);
 
 /**
- * Starts the account service alone, with mocks of the services that it calls.
+ * Starts the account service alone, with mocks of backup, media and sync.
  * Passing the same device again imitates a relaunch.
  */
 export function launchAccountService(
@@ -30,6 +31,7 @@ export function launchAccountService(
   });
   const services = {
     backup: { clearWorkspaceBackup: jest.fn(async (_id: string) => {}) },
+    drafts: createDraftService(context),
     media: { downloadAllOriginals: jest.fn(async () => {}) },
     sync: { syncNow: jest.fn(async () => {}) },
   };

@@ -8,7 +8,11 @@ import {
   type DeletionServices,
 } from './accountDeletion';
 import { createAuthentication, type Authentication } from './authentication';
-import { createWorkspaceMove, type WorkspaceMove } from './workspaceMove';
+import {
+  createWorkspaceMove,
+  type MoveServices,
+  type WorkspaceMove,
+} from './workspaceMove';
 
 export interface AccountService extends Authentication, AccountDeletion {
   move: WorkspaceMove;
@@ -16,11 +20,11 @@ export interface AccountService extends Authentication, AccountDeletion {
 
 export function createAccountService(
   context: ServiceContext<ServiceAdapters>,
-  services: DeletionServices,
+  services: DeletionServices & MoveServices,
 ): AccountService {
   const authentication = createAuthentication(context);
   const deletion = createAccountDeletion(context, authentication, services);
-  const move = createWorkspaceMove(context, services.backup);
+  const move = createWorkspaceMove(context, services);
   return {
     ...authentication,
     ...deletion,

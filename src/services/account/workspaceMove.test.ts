@@ -8,6 +8,7 @@ import {
   signInAsPremium,
   type AccountContext,
 } from 'test/support/accountContext';
+import { createJpeg, queuePick } from 'test/support/draftContext';
 import { createCrashingDevice } from 'test/support/faultInjection';
 import {
   addGroupContent,
@@ -130,6 +131,29 @@ describe('an accepted move', () => {
     await context.account.move.acceptMove();
 
     expect(addIssue(context, projectId).number).toBe(2);
+  });
+
+  it('includes a photo that is still being imported', async () => {
+    const context = launchAccountService();
+    const { account, drafts, photos, stores } = context;
+    const { issue, projectId } = addGroupContent(context);
+    const { importPhoto } = photos;
+    jest.spyOn(photos, 'importPhoto').mockImplementation(async (...args) => {
+      await waitUntil(() => stores.workspaces.getActive().id !== 'local');
+      return importPhoto(...args);
+    });
+    queuePick(context.device, [await createJpeg()]);
+    const capture = drafts.addPhotos(
+      { projectId, issueId: issue.id },
+      'camera',
+    );
+    await waitUntil(() => drafts.pendingImports.getState().length > 0);
+    await signInAsPremium(context);
+
+    await Promise.all([account.move.acceptMove(), capture]);
+
+    const target = stores.workspaces.getActive();
+    expect(target.drafts.getState()[issue.id].photos).toHaveLength(2);
   });
 
   it('merges with a copy that both workspaces have edited since', async () => {

@@ -2,6 +2,7 @@ import { attempt } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { getUserMessage } from 'src/domain/errors';
 import type { BackupService } from 'src/services/backup/backupService';
+import type { DraftService } from 'src/services/drafts/draftService';
 import { purgeRecord } from 'src/services/purgeRecord';
 import type { ServiceContext } from 'src/services/serviceContext';
 import { listOwnedGroups } from 'src/store/queries';
@@ -29,9 +30,14 @@ export interface WorkspaceMove {
   declineMove(): void;
 }
 
+export interface MoveServices {
+  backup: Pick<BackupService, 'clearWorkspaceBackup'>;
+  drafts: Pick<DraftService, 'pendingImports'>;
+}
+
 export function createWorkspaceMove(
   context: ServiceContext,
-  backup: Pick<BackupService, 'clearWorkspaceBackup'>,
+  { backup, drafts }: MoveServices,
 ): WorkspaceMove {
   const { photos, stores } = context;
   const { session, workspaces } = stores;
@@ -65,6 +71,9 @@ export function createWorkspaceMove(
     const source = getLocalWorkspace();
     const groups = listOwnedGroups(source);
     operations.update({ moveTargetId: targetId });
+    await Promise.allSettled(
+      drafts.pendingImports.getState().map(({ result }) => result),
+    );
     await photos.waitForPreparedImages();
     await copyGroups(context, {
       source,
