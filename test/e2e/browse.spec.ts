@@ -129,3 +129,19 @@ test('a list of 1,500 issues mounts only the rows near the screen', async ({
   await expect(app.getButton(/^#\d{3} /).first()).toBeVisible();
   expect(await getRows(app).count()).toBeLessThan(30);
 });
+
+test('rotating the phone keeps the text typed in a project sheet', async ({
+  app,
+}) => {
+  addProject(app.loadContext());
+  await app.launch();
+  await app.pressButton(/^Block A,/);
+  await app.pressButton('Options for Level 2');
+  await app.pressButton('Rename or edit details');
+  await app.getField('Project name').fill('Level 3');
+
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  await app.pressButton('Save');
+
+  await expect(app.getButton(/^Level 3,/)).toBeVisible();
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from 'src/components/Card';
 import { Icon } from 'src/components/Icon';
 import { ProgressBar } from 'src/components/ProgressBar';
+import { RoundButton } from 'src/components/RoundButton';
 import { StatTile, StatTileRow } from 'src/components/StatTile';
 import { Thumbnail } from 'src/components/Thumbnail';
 import { Touchable } from 'src/components/Touchable';
@@ -18,12 +19,12 @@ import type { Workspace } from 'src/store/workspace';
 import { SPACING } from 'src/theme/tokens';
 import type { Photo, Project } from 'src/types/records';
 import { OfflinePhotoStatus } from './OfflinePhotoStatus';
-import { ProjectMenu } from './ProjectMenu';
 import { useOfflinePhotoStatus } from './useOfflinePhotoStatus';
 
 interface ProjectCardProps {
   project: Project;
   canEdit: boolean;
+  onOpenMenu(): void;
 }
 
 function findCoverPhoto(
@@ -39,6 +40,7 @@ function findCoverPhoto(
 export function ProjectCard({
   project,
   canEdit,
+  onOpenMenu,
 }: ProjectCardProps): ReactElement {
   const navigation = useAppNavigation();
   const today = useToday();
@@ -107,7 +109,12 @@ export function ProjectCard({
       </Touchable>
       {canEdit && (
         <View style={styles.menu}>
-          <ProjectMenu project={project} />
+          <RoundButton
+            variant="plain"
+            icon="ellipsis"
+            label={`Options for ${project.name}`}
+            onPress={onOpenMenu}
+          />
         </View>
       )}
     </Card>

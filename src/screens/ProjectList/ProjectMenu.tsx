@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
+import { BottomSheet } from 'src/components/BottomSheet';
 import { ConfirmDialog } from 'src/components/ConfirmDialog';
-import { MenuSheet } from 'src/components/MenuSheet';
-import { RoundButton } from 'src/components/RoundButton';
+import { ListRow } from 'src/components/ListRow';
 import { formatCount } from 'src/domain/text';
 import { tryAction } from 'src/hooks/toasts';
 import { useServices } from 'src/hooks/useServices';
@@ -25,44 +25,41 @@ function describeDeletion(workspace: Workspace, projectId: string): string {
   return `This deletes its ${contents} and any recent reports. It cannot be undone.`;
 }
 
-export function ProjectMenu({ project }: { project: Project }): ReactElement {
+interface ProjectMenuProps {
+  project: Project;
+  onClose(): void;
+}
+
+export function ProjectMenu({
+  project,
+  onClose,
+}: ProjectMenuProps): ReactElement {
   const { actions } = useServices();
   const workspace = useWorkspace();
-  const [overlay, setOverlay] = useState<'menu' | 'edit' | 'delete'>();
-  const closeOverlay = (): void => setOverlay(undefined);
+  const [overlay, setOverlay] = useState<'menu' | 'edit' | 'delete'>('menu');
 
   return (
     <>
-      <RoundButton
-        variant="plain"
-        icon="ellipsis"
-        label={`Options for ${project.name}`}
-        onPress={() => setOverlay('menu')}
-      />
       {overlay === 'menu' && (
-        <MenuSheet
-          title={project.name}
-          onClose={closeOverlay}
-          items={[
-            {
-              icon: 'pen',
-              title: 'Rename or edit details',
-              onPress: () => setOverlay('edit'),
-            },
-            {
-              icon: 'trash-can',
-              title: 'Delete project',
-              isDestructive: true,
-              onPress: () => setOverlay('delete'),
-            },
-          ]}
-        />
+        <BottomSheet title={project.name} onClose={onClose} isList>
+          <ListRow
+            icon="pen"
+            title="Rename or edit details"
+            onPress={() => setOverlay('edit')}
+          />
+          <ListRow
+            icon="trash-can"
+            title="Delete project"
+            isDestructive
+            onPress={() => setOverlay('delete')}
+          />
+        </BottomSheet>
       )}
       {overlay === 'edit' && (
         <ProjectFormSheet
           groupId={project.groupId}
           project={project}
-          onClose={closeOverlay}
+          onClose={onClose}
         />
       )}
       {overlay === 'delete' && (
@@ -72,7 +69,7 @@ export function ProjectMenu({ project }: { project: Project }): ReactElement {
           confirmLabel="Delete project"
           isDestructive
           onConfirm={() => tryAction(() => actions.deleteProject(project.id))}
-          onCancel={closeOverlay}
+          onCancel={onClose}
         />
       )}
     </>
