@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memoize } from 'es-toolkit';
+import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -44,8 +45,12 @@ function renderFatalError({
   return <FatalErrorScreen error={error} onRestart={resetErrorBoundary} />;
 }
 
+// Android can recreate the activity, and so remount the app, while the camera is
+// open. The services outlive that, because they still await the photo.
+const getServices = memoize(createServices<Adapters>);
+
 function LoadedApp({ adapters }: AppProps): ReactElement {
-  const [services] = useState(() => createServices(adapters));
+  const services = getServices(adapters);
   const appearance = useStore(
     services.stores.settings,
     settings => settings.appearance,
