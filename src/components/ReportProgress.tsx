@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from 'src/theme/theme';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from 'src/theme/tokens';
 import { Button } from './Button';
 import { ProgressBar } from './ProgressBar';
+import { Spinner } from './Spinner';
 
 interface ReportProgressProps {
   percent: number;
@@ -15,10 +15,9 @@ export function ReportProgress({
   percent,
   onCancel,
 }: ReportProgressProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Spinner />
       <ProgressBar label="Report progress" percent={percent} />
       <Button label="Cancel" variant="text" onPress={onCancel} />
     </View>

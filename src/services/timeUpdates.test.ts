@@ -1,13 +1,12 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import { addIssue, addProject } from 'dev/sampleData/builders';
 import { addDays, formatDate } from 'src/domain/dates';
+import { HOUR_MS } from 'src/domain/durations';
 import { isOverdue } from 'src/domain/filters';
 import { createTestContext } from 'test/support/testDevice';
 import { startTimeUpdates } from './timeUpdates';
 
 declare function setTimeZone(timeZone: string): void;
-
-const HOUR_MS = 3_600_000;
 
 function startDevice(timeZone: string, now: string) {
   setTimeZone(timeZone);

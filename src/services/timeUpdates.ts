@@ -1,9 +1,8 @@
+import { MINUTE_MS } from 'src/domain/durations';
 import { readTime } from 'src/store/createStores';
 import { combineSubscriptions } from 'src/store/subscriptions';
 import type { Unsubscribe } from 'src/types/common';
 import type { ServiceContext } from './serviceContext';
-
-const MINUTE_MS = 60_000;
 
 /**
  * Updates the time store at the start of every minute and on a lifecycle

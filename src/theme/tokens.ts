@@ -21,7 +21,7 @@ export const SHADOWS = {
 };
 
 /** Android ignores `fontWeight` on a linked font, so each weight is a family. */
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: 'Poppins-Regular',
   medium: 'Poppins-Medium',
   semibold: 'Poppins-SemiBold',

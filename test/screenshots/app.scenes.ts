@@ -1,4 +1,6 @@
+import fs from 'node:fs/promises';
 import { loadSampleData } from 'dev/sampleData/loadSampleData';
+import { LIGHT_COLORS } from 'src/theme/colors';
 import { test } from 'test/e2e/support/fixtures';
 import { captureState } from './captureState';
 
@@ -33,4 +35,18 @@ test('data errors', async ({ app }) => {
   );
   await app.launch();
   await captureState(app, 'app-unexpected-error');
+});
+
+// The splash is native, so this scene shows its logo on its background colour.
+test('splash', async ({ app }) => {
+  const logo = await fs.readFile(
+    'android/app/src/main/res/drawable-xxhdpi/bootsplash_logo.png',
+    'base64',
+  );
+  await app.launch();
+  await app.page.addStyleTag({
+    content: `#app > * { display: none; }
+      #app { background: ${LIGHT_COLORS.summary} url(data:image/png;base64,${logo}) center / 288px no-repeat; }`,
+  });
+  await captureState(app, 'app-splash');
 });

@@ -48,7 +48,7 @@ test('paywall reasons', async ({ app }) => {
 test('paywall checkout', async ({ app }) => {
   await app.launch({ isProcessingPaused: true, billingBehavior: 'failing' });
   await app.pressButton('Settings');
-  await app.pressButton(/^Upgrade to Premium/);
+  await app.pressButton(/^Upgrade to premium/);
   await captureState(app, 'paywall-loading');
 
   await app.setControls({ isProcessingPaused: false });
@@ -80,7 +80,7 @@ test('paywall checkout', async ({ app }) => {
 test('paywall for a premium account', async ({ app }) => {
   await app.launch();
   await app.pressButton('Settings');
-  await app.pressButton(/^Upgrade to Premium/);
+  await app.pressButton(/^Upgrade to premium/);
   await restoreWithNewAccount(app, true);
   await app.getText('You already have premium').waitFor();
   await captureState(app, 'paywall-already-premium');

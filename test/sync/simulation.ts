@@ -1,5 +1,6 @@
 import { randomInt, sample, sortBy } from 'es-toolkit';
 import { addProject } from 'dev/sampleData/builders';
+import { DAY_MS } from 'src/domain/durations';
 import { TOMBSTONE_RETENTION_MS } from 'src/domain/limits';
 import { REQUEST_TIMEOUT_MS } from 'src/services/sync/sendRequest';
 import {
@@ -23,7 +24,6 @@ import {
 
 const STEP_COUNT = 100;
 const FAULT_RATE = 0.02;
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SETTLING_TIME_MS = 10 * REQUEST_TIMEOUT_MS;
 
 export function listVisibleRecords({ workspace }: SyncDevice): AnyRecord[] {

@@ -81,3 +81,8 @@ body,
   justify-content: space-between;
   gap: 8px;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+#app div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

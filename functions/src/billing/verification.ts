@@ -136,7 +136,7 @@ export async function claimPurchase(
     throw new AppError(
       'purchase_of_other_account',
       `The purchase does not belong to userId=${userId}`,
-      'This store account already pays for Premium on another Snagging Audit account. Sign in to that account to use it.',
+      'This store account already pays for premium on another Snagging Audit account. Sign in to that account to use it.',
     );
   }
   return deriveEntitlement(userId);

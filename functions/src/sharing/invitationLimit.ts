@@ -1,11 +1,10 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import { HOUR_MS } from 'src/domain/durations';
 import { AppError } from 'src/domain/errors';
 import { MAX_INVITATIONS_PER_HOUR } from 'src/domain/sharing';
 import type { Timestamp } from 'src/types/common';
 import { readDocument } from '../access';
 import { firestore } from '../admin';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** Throws when the user has no attempt left in the past hour. */
 export async function recordInvitationAttempt(

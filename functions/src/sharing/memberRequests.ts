@@ -42,7 +42,7 @@ function assertCanAccept(
     throw new AppError(
       'owner_not_premium',
       `the owner of membershipId=${id} is not premium`,
-      "The owner's premium has ended. You can accept when they renew.",
+      'The owner’s premium has ended. You can accept when they renew.',
     );
   }
 }

@@ -1,4 +1,5 @@
 import { FieldValue, type QuerySnapshot } from 'firebase-admin/firestore';
+import { DAY_MS } from 'src/domain/durations';
 import type { Timestamp } from 'src/types/common';
 import type { ChangeDocument, ChangeOutcome } from 'src/types/sync';
 import { canWriteRecords, readDocument, readGroupAccess } from '../access';
@@ -6,7 +7,7 @@ import { firestore } from '../admin';
 import { applyChange } from './applyChange';
 import { createGroupTransaction } from './firestoreStorage';
 
-export const CHANGE_RETENTION_MS = 24 * 60 * 60 * 1000;
+export const CHANGE_RETENTION_MS = DAY_MS;
 const DELETION_BATCH_SIZE = 500;
 
 /** Applies a pending change and writes its outcome, in one transaction. */

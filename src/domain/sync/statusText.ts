@@ -1,10 +1,10 @@
 import { formatDayAndTime, toLocalDate } from 'src/domain/dates';
-import { formatCount, joinDetails } from 'src/domain/text';
+import { formatCount, formatNumber, joinDetails } from 'src/domain/text';
 import type { Timestamp } from 'src/types/common';
 import type { SyncStatus } from 'src/types/sync';
 
 /** "just now", "2 minutes ago", or after an hour "today at 09:32" */
-export function formatSyncTime(time: Timestamp, now: Timestamp): string {
+function formatSyncTime(time: Timestamp, now: Timestamp): string {
   const minuteCount = Math.floor((now - time) / 60_000);
   if (minuteCount < 1) {
     return 'just now';
@@ -29,7 +29,7 @@ function describeProgress(status: SyncStatus): string {
   const { sentCount, receivedCount, waitingCount } = status;
   if (getSentPercent(status) !== null) {
     const total = formatCount(sentCount + waitingCount, 'change');
-    return `Syncing · ${sentCount.toLocaleString('en-GB')} of ${total} sent`;
+    return `Syncing · ${formatNumber(sentCount)} of ${total} sent`;
   }
   if (waitingCount > 0) {
     return `Syncing ${formatCount(waitingCount, 'change')}…`;
@@ -46,7 +46,7 @@ export function describeSyncStatus(status: SyncStatus, now: Timestamp): string {
   const timeText = lastSyncAt === null ? null : formatSyncTime(lastSyncAt, now);
   switch (status.phase) {
     case 'off':
-      return 'Off · Premium syncs your devices';
+      return 'Off · premium syncs your devices';
     case 'paused':
       return 'Paused — premium required';
     case 'offline':

@@ -25,6 +25,7 @@ export function DeleteAccountScreen({
   const { account, entitlement } = useSession();
   // Deletion removes the entitlement, but the subscription outlives it.
   const [hasSubscribed] = useState(entitlement.expiresAt !== null);
+  const [canSync] = useState(entitlement.premium);
   const hasWorkspace = useWorkspace().id !== LOCAL_WORKSPACE_ID;
   const [shouldKeepGroups, setShouldKeepGroups] = useState(true);
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
@@ -85,7 +86,11 @@ export function DeleteAccountScreen({
               <ListRow
                 icon="mobile-screen"
                 title="Keep my groups"
-                subtitle="Download the groups you own, and use them without an account"
+                subtitle={
+                  canSync
+                    ? 'Download the groups you own, and use them without an account'
+                    : 'Only what this device has now. To include work from other devices, renew premium first'
+                }
                 isSelected={shouldKeepGroups}
                 onPress={() => setShouldKeepGroups(true)}
               />

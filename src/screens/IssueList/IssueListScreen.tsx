@@ -78,7 +78,7 @@ export function IssueListScreen({
               <ScrollContent>
                 <EmptyState
                   title="No issue open"
-                  message="An issue's photos and details appear here."
+                  message="An issue’s photos and details appear here."
                 />
               </ScrollContent>
             )}

@@ -6,12 +6,14 @@ import { ListCard } from 'src/components/ListCard';
 import { ListRow } from 'src/components/ListRow';
 import { Section } from 'src/components/Section';
 import { toLocalTime, toTimestamp } from 'src/domain/dates';
-import { showError, tryAction } from 'src/hooks/toasts';
+import { showError } from 'src/hooks/toasts';
 import { useSetting, useToday } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
+import { useUpdateSettings } from 'src/hooks/useUpdateSettings';
 
 export function ReminderSection(): ReactElement {
-  const { adapters, reminders, stores } = useServices();
+  const { adapters, reminders } = useServices();
+  const updateSettings = useUpdateSettings();
   const { permission, canScheduleExactly } = useStore(reminders.status);
   const reminderTime = useSetting('reminderTime');
   const today = useToday();
@@ -23,7 +25,7 @@ export function ReminderSection(): ReactElement {
         <Banner
           tone="warning"
           icon="bell-slash"
-          message="Notifications are off, so you won't hear when issues fall due."
+          message="Notifications are off, so you won’t hear when issues fall due."
           action={{
             label: 'Turn on',
             onPress: () => adapters.system.openAppSettings().catch(showError),
@@ -56,11 +58,7 @@ export function ReminderSection(): ReactElement {
           title="Reminder time"
           mode="time"
           initialValue={new Date(toTimestamp(today, reminderTime))}
-          onSelect={time =>
-            tryAction(() =>
-              stores.settings.update({ reminderTime: toLocalTime(time) }),
-            )
-          }
+          onSelect={time => updateSettings({ reminderTime: toLocalTime(time) })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

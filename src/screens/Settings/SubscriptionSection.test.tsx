@@ -9,7 +9,7 @@ it('offers a lapsed subscriber the paywall', async () => {
   await renderApp(context);
   await pressButton('Settings');
 
-  await pressButton(/^Renew Premium/);
+  await pressButton(/^Renew premium/);
 
   expect(await screen.findByText('Snagging Audit Premium')).toBeVisible();
 });

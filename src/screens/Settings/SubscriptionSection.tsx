@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { ListCard } from 'src/components/ListCard';
 import { ListRow } from 'src/components/ListRow';
 import { Section } from 'src/components/Section';
+import { Spinner } from 'src/components/Spinner';
 import {
   getNothingToRestoreMessage,
   STORE_DETAILS,
@@ -12,12 +12,10 @@ import { useAppNavigation } from 'src/hooks/useAppNavigation';
 import { useSession } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
 import { useSignInGate } from 'src/hooks/useSignInGate';
-import { useTheme } from 'src/theme/theme';
 
 export function SubscriptionSection(): ReactElement {
   const { adapters, subscription } = useServices();
   const { system } = adapters;
-  const { colors } = useTheme();
   const { premium, expiresAt } = useSession().entitlement;
   const navigation = useAppNavigation();
   const runSignedIn = useSignInGate();
@@ -46,7 +44,7 @@ export function SubscriptionSection(): ReactElement {
         {!premium && (
           <ListRow
             icon="crown"
-            title={hasSubscribed ? 'Renew Premium' : 'Upgrade to Premium'}
+            title={hasSubscribed ? 'Renew premium' : 'Upgrade to premium'}
             subtitle="No limits, sync, sharing and backup"
             hasChevron
             onPress={() =>
@@ -71,7 +69,7 @@ export function SubscriptionSection(): ReactElement {
           <ListRow
             icon="clock-rotate-left"
             title="Restoring purchases…"
-            trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
+            trailing={<Spinner />}
           />
         ) : (
           <ListRow

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { copyFileOnce } from 'src/services/backup/backupFiles';
 import {
   getDerivedDirectory,
   getOriginalPath,
@@ -13,26 +13,6 @@ import type { FileSystem } from 'src/types/device';
 export interface WorkspacePair {
   source: Workspace;
   target: Workspace;
-}
-
-/** copyFile is not atomic, so the copy takes its name only when complete. */
-async function copyFileOnce(
-  files: FileSystem,
-  sourcePath: string,
-  targetPath: string,
-): Promise<void> {
-  if (!(await files.exists(sourcePath)) || (await files.exists(targetPath))) {
-    return;
-  }
-  const temporaryPath = `${files.cacheDirectory}/${createUuid()}`;
-  await files.createDirectory(targetPath.slice(0, targetPath.lastIndexOf('/')));
-  try {
-    await files.copyFile(sourcePath, temporaryPath);
-    await files.moveFile(temporaryPath, targetPath);
-  } catch (error) {
-    await files.removePath(temporaryPath);
-    throw error;
-  }
 }
 
 async function copyDirectoryFiles(

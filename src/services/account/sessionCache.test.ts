@@ -1,4 +1,5 @@
 import { setCachedPremium } from 'dev/sampleData/setCachedPremium';
+import { MINUTE_MS } from 'src/domain/durations';
 import { OFFLINE_GRACE_MS } from 'src/domain/entitlement';
 import { isPremium, readTime } from 'src/store/createStores';
 import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
@@ -10,7 +11,6 @@ import {
   type AccountContext,
 } from 'test/support/accountContext';
 
-const MINUTE_MS = 60_000;
 const GRACE_END_TIME = PREMIUM_STATUS.expiresAt! + OFFLINE_GRACE_MS;
 
 function setTime({ adapters, device, stores }: AccountContext, now: number) {

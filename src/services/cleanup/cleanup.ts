@@ -1,4 +1,5 @@
 import { validate as isUuid } from 'uuid';
+import { DAY_MS } from 'src/domain/durations';
 import { getStagingDirectory } from 'src/services/backup/backupPaths';
 import type { ServiceContext } from 'src/services/serviceContext';
 import type { JsonStorage } from 'src/store/jsonStorage';
@@ -9,8 +10,6 @@ import type { DeviceAdapters, FileInfo } from 'src/types/device';
 import { createDeletedPhotoRemover } from './deletedPhotoFiles';
 import { purgeTombstones } from './purgeTombstones';
 import { listUnreferencedPaths } from './unreferencedFiles';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * A file is written before its record, so it is removed only after two runs

@@ -1,11 +1,10 @@
+import { HOUR_MS } from 'src/domain/durations';
 import {
   createMediaDevice,
   stopMediaServices,
   type MediaDevice,
 } from 'test/support/mediaDevice';
 import { waitUntil } from 'test/support/waitUntil';
-
-const HOUR_MS = 3_600_000;
 
 let device: MediaDevice;
 

@@ -15,7 +15,7 @@ import {
 const THUMBNAIL_SHORT_EDGE = 320;
 const RESIZE_CONCURRENCY = 3;
 
-export const REPORT_COPY_OPTIONS = {
+const REPORT_COPY_OPTIONS = {
   reportSmall: { maxLongEdge: 560, quality: 70, format: 'jpeg' },
   reportLarge: { maxLongEdge: 900, quality: 65, format: 'jpeg' },
 } as const;

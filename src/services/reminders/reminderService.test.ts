@@ -125,14 +125,12 @@ it.each<[string, (device: Device) => void, string]>([
     'the issue on another device',
     ({ stores, issue }) => {
       const record = { ...issue, dueDate: '2027-02-01' };
-      stores.workspaces
-        .getActive()
-        .records.writeEntry('issues', {
-          record,
-          editedAt: {},
-          syncState: 'synced',
-          hasSynced: true,
-        });
+      stores.workspaces.getActive().records.writeEntry('issues', {
+        record,
+        editedAt: {},
+        syncState: 'synced',
+        hasSynced: true,
+      });
     },
     '2027-02-01T09:00Z',
   ],

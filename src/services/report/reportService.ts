@@ -34,7 +34,7 @@ export function createReportService(context: ServiceContext): ReportService {
       throw new AppError(
         'premium_required',
         'exportCsv requires entitlement.premium=true',
-        'Exporting to CSV needs Premium.',
+        'Exporting to CSV needs premium.',
       );
     }
     assertHasIssues(content);

@@ -1,4 +1,5 @@
 import { getCompletePercent } from 'src/domain/filters';
+import { formatNumber } from 'src/domain/text';
 import type { IssueCounts } from 'src/types/filters';
 import type { ReportBreakdown } from 'src/types/report';
 import {
@@ -21,7 +22,7 @@ type BreakdownRow = ReportBreakdown['rows'][number];
 
 function createTile(count: number, style: StatusStyle, width: number): Block {
   const texts = stackBlocks([
-    createText(count.toLocaleString('en-GB'), 'headline', width),
+    createText(formatNumber(count), 'headline', width),
     createText(style.label, 'strong', width),
   ]);
   const { html, height } = padBlock(texts, 18, 19);
