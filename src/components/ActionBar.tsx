@@ -15,7 +15,11 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
     <KeyboardStickyView
       enabled={!isShort}
       offset={{ opened: bottom }}
-      style={[styles.bar, { paddingBottom: bottom }]}
+      style={[
+        styles.bar,
+        isShort && styles.landscapeBar,
+        { paddingBottom: bottom },
+      ]}
     >
       <View style={styles.actions}>{children}</View>
     </KeyboardStickyView>
@@ -29,6 +33,8 @@ const useStyles = createStylesHook(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  // The side insets keep the bar from reaching the edges of the screen.
+  landscapeBar: { backgroundColor: colors.background },
   actions: {
     width: '100%',
     maxWidth: SIZES.maxColumnWidth,
