@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { Controls, ControlState } from 'dev/standIns/controls';
 import { DAY_MS } from 'src/domain/durations';
@@ -61,13 +61,18 @@ export function ControlPanel({
   client,
 }: ControlPanelProps): ReactElement {
   const state = useStore(controls);
+  const [errorText, setErrorText] = useState('');
 
   async function callAndRestart(
     name: string,
     ...args: unknown[]
   ): Promise<void> {
-    await client.callProcedure(name, ...args);
-    window.location.reload();
+    try {
+      await client.callProcedure(name, ...args);
+      window.location.reload();
+    } catch (error) {
+      setErrorText(String(error));
+    }
   }
 
   return (
@@ -86,6 +91,7 @@ export function ControlPanel({
         <button onClick={() => callAndRestart('eraseDevice')}>
           Erase this device
         </button>
+        {errorText && <p role="alert">{errorText}</p>}
         {Object.entries(CHOICES).map(([name, [label, values]]) => (
           <label key={name}>
             {label}

@@ -11,7 +11,11 @@
     <link rel="stylesheet" href="/preview.css" />
   </head>
   <body>
-    <div id="app"></div>
+    <div id="app">
+      <p class="loading">
+        Bundling the app. The first time takes about a minute.
+      </p>
+    </div>
     <div id="controls"></div>
     <script src="/dev/preview.bundle?platform=web&dev=true"></script>
   </body>

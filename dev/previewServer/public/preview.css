@@ -86,3 +86,10 @@ body,
 #app div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
+
+.loading {
+  margin: auto;
+  padding: 32px;
+  font: 15px Poppins-Regular;
+  text-align: center;
+}
