@@ -1,4 +1,3 @@
-import { memoize } from 'es-toolkit';
 import { useEffect, type ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
@@ -13,7 +12,7 @@ import { RootNavigator } from './routes/RootNavigator';
 import { FatalErrorScreen } from './screens/FatalError/FatalErrorScreen';
 import { RestoreGate } from './screens/Restore/RestoreGate';
 import { WorkspaceMovePrompt } from './screens/WorkspaceMove/WorkspaceMovePrompt';
-import { createServices, startServices } from './services/createServices';
+import { getServices, startServices } from './services/createServices';
 import type { Adapters } from './types/adapters';
 
 interface AppProps {
@@ -44,10 +43,6 @@ function renderFatalError({
 }: FallbackProps): ReactElement {
   return <FatalErrorScreen error={error} onRestart={resetErrorBoundary} />;
 }
-
-// Android can recreate the activity, and so remount the app, while the camera is
-// open. The services outlive that, because they still await the photo.
-const getServices = memoize(createServices<Adapters>);
 
 function LoadedApp({ adapters }: AppProps): ReactElement {
   const services = getServices(adapters);

@@ -1,5 +1,6 @@
+import { memoize } from 'es-toolkit';
 import { combineSubscriptions } from 'src/store/subscriptions';
-import type { ServiceAdapters } from 'src/types/adapters';
+import type { Adapters, ServiceAdapters } from 'src/types/adapters';
 import type { Unsubscribe } from 'src/types/common';
 import {
   createAccountService,
@@ -72,6 +73,12 @@ export function createServices<A extends ServiceAdapters>(
     subscription: createSubscriptionService(context, account),
   };
 }
+
+/**
+ * Returns the same services for the same adapters. Android can recreate the
+ * activity, and so remount the app, while the services await the camera.
+ */
+export const getServices = memoize(createServices<Adapters>);
 
 /** Call it after a restored backup has been imported. */
 export function startServices(services: Services): Unsubscribe {

@@ -1,4 +1,4 @@
-import * as serviceFactory from 'src/services/createServices';
+import { getServices } from 'src/services/createServices';
 import type { Adapters } from 'src/types/adapters';
 import { loadDraftContext, type DraftContext } from './draftContext';
 import { openProject, renderApp } from './renderApp';
@@ -8,11 +8,7 @@ export async function renderIssueList(
   context: DraftContext,
   overrides?: Partial<Adapters>,
 ) {
-  const createServices = jest.spyOn(serviceFactory, 'createServices');
-  await renderApp(context, overrides);
-  const services: serviceFactory.Services =
-    createServices.mock.results[0].value;
-  createServices.mockRestore();
+  const services = getServices(await renderApp(context, overrides));
   await openProject();
   return {
     ...context,
