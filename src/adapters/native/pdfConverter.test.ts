@@ -51,6 +51,7 @@ describeEachPlatform('convertHtml', () => {
         bgColor: '#FFFFFF',
         shouldPrintBackgrounds: true,
         baseURL: 'file:///',
+        forceReset: true,
       });
     },
   );
