@@ -86,6 +86,8 @@ export function parseFixture(json: unknown, baseDirectory: string): Fixture {
 }
 
 export async function readFixture(fixturePath: string): Promise<Fixture> {
-  const json: unknown = JSON.parse(await fs.readFile(fixturePath, 'utf8'));
+  // TextDecoder drops a byte order mark, which JSON.parse refuses.
+  const text = new TextDecoder().decode(await fs.readFile(fixturePath));
+  const json: unknown = JSON.parse(text);
   return parseFixture(json, path.dirname(fixturePath));
 }
