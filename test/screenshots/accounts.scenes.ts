@@ -64,6 +64,9 @@ test('plans', async ({ app }) => {
   await captureState(app, 'settings-lapsed');
   await app.getText('Version').scrollIntoViewIfNeeded();
   await captureState(app, 'settings-end');
+  await app.pressButton('Delete account');
+  await app.getText(/^Only what this device has now/).waitFor();
+  await captureState(app, 'delete-account-lapsed');
 });
 
 test('workspace move', async ({ app }) => {
