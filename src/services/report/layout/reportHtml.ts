@@ -19,7 +19,7 @@ import { joinIsolated } from './joinIsolated';
 import { paginateSections, type Pagination, type Section } from './paginate';
 import type { ReportPartInput } from './reportPartInput';
 import { createSignOffSection } from './signOffSection';
-import { buildStyleSheet } from './styleSheet';
+import { buildStyleSheet, SCREEN_STYLE_SHEET } from './styleSheet';
 
 // In CSS pixels, and shorter than the paper: at the paper's full height, WebKit
 // prints a blank page after each page.
@@ -120,7 +120,8 @@ export function renderReportHtml(input: ReportPartInput): ReportHtml {
   const title = escapeHtml(joinDetails([options.title, project.name]));
   const html = [
     '<!DOCTYPE html><html lang="en-GB"><head><meta charset="utf-8">',
-    `<title>${title}</title><style>${buildStyleSheet()}</style></head><body>`,
+    `<title>${title}</title><style>${buildStyleSheet()}</style>`,
+    `<style media="screen">${SCREEN_STYLE_SHEET}</style></head><body>`,
     ...pagesHtml,
     '</body></html>',
   ].join('\n');

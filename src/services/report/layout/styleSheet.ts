@@ -18,8 +18,6 @@ html {
 .page + .page { page-break-before: always; }
 /* Spares the printer its search for page breaks inside each page. */
 .page { contain: strict; }
-/* Skips the layout that precedes printing. The cover still loads every font. */
-@media screen { .page + .page { content-visibility: auto; } }
 main, p { unicode-bidi: plaintext; }
 main > *, footer { text-align: left; }
 footer { position: absolute; bottom: 0; }
@@ -46,6 +44,13 @@ footer { position: absolute; bottom: 0; }
 .placeholder { justify-content: center; text-align: center; border: 1px dashed ${COLORS.inputOutline}; border-radius: 8px; }
 .signature { display: block; fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
 `;
+
+/**
+ * Skips the layout that precedes printing. The cover still loads every font.
+ * It needs its own style element: a media query in the style sheet of the fonts
+ * makes Chromium reload them on printing, and lay out every page twice.
+ */
+export const SCREEN_STYLE_SHEET = '.page + .page { content-visibility: auto; }';
 
 export function buildStyleSheet(): string {
   const fontRules = Object.entries(REPORT_FONTS).map(
