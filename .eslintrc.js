@@ -26,6 +26,7 @@ const NATIVE_PACKAGES = [
   'react-native-pdf',
   'react-native-permissions',
   'react-native-print',
+  'react-native-quick-base64',
   'react-native-share',
   'react-native-view-shot',
 ];

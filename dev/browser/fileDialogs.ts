@@ -14,14 +14,6 @@ function openFileInput(maxCount: number): Promise<File[]> {
   });
 }
 
-function readBase64(file: File): Promise<string> {
-  const reader = new FileReader();
-  return new Promise(resolve => {
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
-    reader.readAsDataURL(file);
-  });
-}
-
 /** Stands in for the camera and the library with the browser's file dialog. */
 export async function chooseFiles(
   files: FileSystem,
@@ -31,7 +23,7 @@ export async function chooseFiles(
   return Promise.all(
     chosenFiles.map(async file => {
       const path = `${files.cacheDirectory}/${createUuid()}`;
-      await files.writeFile(path, await readBase64(file), 'base64');
+      await files.writeBytes(path, new Uint8Array(await file.arrayBuffer()));
       return path;
     }),
   );

@@ -12,6 +12,14 @@ export interface Directories {
   cacheDirectory: string;
 }
 
+function encodeBase64(bytes: Uint8Array): Promise<string> {
+  const reader = new FileReader();
+  return new Promise(resolve => {
+    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
+    reader.readAsDataURL(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+  });
+}
+
 export function createRemoteDiskAdapters(
   { callProcedure, callProcedureSync }: DeviceClient,
   { dataDirectory, documentDirectory, cacheDirectory }: Directories,
@@ -25,6 +33,14 @@ export function createRemoteDiskAdapters(
   function getUri(path: string): string {
     const segments = path.slice(dataDirectory.length).split('/');
     return `/data${segments.map(encodeURIComponent).join('/')}`;
+  }
+
+  async function readBytes(path: string): Promise<Uint8Array> {
+    const response = await fetch(getUri(path), { cache: 'no-store' });
+    if (!response.ok) {
+      throw new Error(`cannot read path=${path}: status=${response.status}`);
+    }
+    return new Uint8Array(await response.arrayBuffer());
   }
 
   // The writes of one task share a request, which ends before the next paint.
@@ -57,7 +73,10 @@ export function createRemoteDiskAdapters(
       listDirectory: bindProcedure('listDirectory'),
       createDirectory: bindProcedure('createDirectory'),
       readFile: bindProcedure('readFile'),
+      readBytes,
       writeFile: bindProcedure('writeFile'),
+      writeBytes: async (path, bytes) =>
+        callProcedure('writeBytes', path, await encodeBase64(bytes)),
       appendFile: bindProcedure('appendFile'),
       moveFile: bindProcedure('moveFile'),
       copyFile: bindProcedure('copyFile'),

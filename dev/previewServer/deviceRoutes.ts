@@ -52,6 +52,8 @@ function createProcedures(
     createDirectory: checkPathArguments(1, files.createDirectory),
     readFile: checkPathArguments(1, files.readFile),
     writeFile: checkPathArguments(1, files.writeFile),
+    writeBytes: (filePath: string, base64: string) =>
+      files.writeBytes(checkPath(filePath), Buffer.from(base64, 'base64')),
     appendFile: checkPathArguments(1, files.appendFile),
     moveFile: checkPathArguments(2, files.moveFile),
     copyFile: checkPathArguments(2, files.copyFile),

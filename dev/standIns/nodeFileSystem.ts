@@ -50,7 +50,9 @@ export function createNodeFileSystem(rootDirectory: string): FileSystem {
     exists: async path => existsSync(path),
     getByteCount: async path => (await fs.stat(path)).size,
     readFile: (path, encoding) => fs.readFile(path, encoding),
-    writeFile: (path, data, encoding) => fs.writeFile(path, data, encoding),
+    readBytes: path => fs.readFile(path),
+    writeFile: (path, text) => fs.writeFile(path, text),
+    writeBytes: (path, bytes) => fs.writeFile(path, bytes),
     appendFile: (path, text) => fs.appendFile(path, text),
     async moveFile(sourcePath, destinationPath) {
       if (existsSync(destinationPath)) {

@@ -47,6 +47,7 @@ export function addSimulatedFaults(
     files: {
       ...files,
       writeFile: guardWrite(files.writeFile),
+      writeBytes: guardWrite(files.writeBytes),
       appendFile: guardWrite(files.appendFile),
       copyFile: guardWrite(files.copyFile),
       getFreeByteCount: async () =>

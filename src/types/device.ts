@@ -40,8 +40,11 @@ export interface FileSystem {
   /** Creates missing parents. Succeeds when `directory` exists. */
   createDirectory(directory: string): Promise<void>;
   readFile(path: string, encoding: FileEncoding): Promise<string>;
+  readBytes(path: string): Promise<Uint8Array>;
   /** Not atomic. */
-  writeFile(path: string, data: string, encoding: FileEncoding): Promise<void>;
+  writeFile(path: string, text: string): Promise<void>;
+  /** Not atomic. */
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendFile(path: string, text: string): Promise<void>;
   /** `destinationPath` must not exist, and its directory must. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;

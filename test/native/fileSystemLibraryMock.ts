@@ -16,6 +16,10 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 jest.mock('react-native-blob-util', () => ({
   fs: { appendFile: jest.fn(), readFile: jest.fn() },
 }));
+jest.mock('react-native-quick-base64', () => ({
+  fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
+  toByteArray: base64 => Uint8Array.from(Buffer.from(base64, 'base64')),
+}));
 
 export const fs = jest.requireMock('@dr.pogodin/react-native-fs');
 export const blobFs = jest.requireMock('react-native-blob-util').fs;

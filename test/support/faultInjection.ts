@@ -55,8 +55,11 @@ function injectFault(adapters: DeviceAdapters, kind: FaultKind) {
       moveFile: guardAsyncWrite(files.moveFile),
       removePath:
         kind === 'crash' ? guardAsyncWrite(files.removePath) : files.removePath,
-      writeFile: guardAsyncWrite(files.writeFile, (path, data, encoding) =>
-        writeFileSync(path, takeHalf(Buffer.from(data, encoding))),
+      writeFile: guardAsyncWrite(files.writeFile, (path, text) =>
+        writeFileSync(path, takeHalf(Buffer.from(text))),
+      ),
+      writeBytes: guardAsyncWrite(files.writeBytes, (path, bytes) =>
+        writeFileSync(path, takeHalf(Buffer.from(bytes))),
       ),
       appendFile: guardAsyncWrite(files.appendFile, (path, text) =>
         appendFileSync(path, takeHalf(Buffer.from(text))),

@@ -7,6 +7,8 @@ import {
 } from 'test/native/fileSystemLibraryMock';
 import { fileSystem } from './fileSystem';
 
+const JPEG_PREFIX = Uint8Array.of(0xff, 0xd8, 0xff);
+
 function createNativeError(code: string, message: string) {
   return Object.assign(new Error(message), { code });
 }
@@ -58,6 +60,20 @@ describe('readFile', () => {
   });
 });
 
+describe('binary files', () => {
+  it('are decoded from base64', async () => {
+    fs.readFile.mockResolvedValue('/9j/');
+
+    expect(await fileSystem.readBytes('/a')).toEqual(JPEG_PREFIX);
+  });
+
+  it('are written as base64', async () => {
+    await fileSystem.writeBytes('/a', JPEG_PREFIX);
+
+    expect(fs.writeFile).toHaveBeenCalledWith('/a', '/9j/', 'base64');
+  });
+});
+
 describe('removePath', () => {
   it('succeeds for an absent path', async () => {
     fs.unlink.mockRejectedValue(
@@ -92,7 +108,8 @@ describe('backup exclusion', () => {
 });
 
 describe.each([
-  ['writeFile', fs.writeFile, () => fileSystem.writeFile('/a', 'x', 'utf8')],
+  ['writeFile', fs.writeFile, () => fileSystem.writeFile('/a', 'x')],
+  ['writeBytes', fs.writeFile, () => fileSystem.writeBytes('/a', JPEG_PREFIX)],
   ['appendFile', blobFs.appendFile, () => fileSystem.appendFile('/a', 'x')],
   ['copyFile', fs.copyFile, () => fileSystem.copyFile('/a', '/b')],
   ['moveFile', fs.moveFile, () => fileSystem.moveFile('/a', '/b')],

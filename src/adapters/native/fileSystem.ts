@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import BlobUtil from 'react-native-blob-util';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { FileEncoding, FileInfo, FileSystem } from 'src/types/device';
 import { encodeFileUri } from './fileUri';
 import { rethrowWriteError } from './storageErrors';
@@ -50,8 +51,11 @@ export const fileSystem: FileSystem = {
   listDirectory,
   createDirectory: directory => fs.mkdir(directory).catch(rethrowWriteError),
   readFile,
-  writeFile: (path, data, encoding) =>
-    fs.writeFile(path, data, encoding).catch(rethrowWriteError),
+  readBytes: async path => toByteArray(await fs.readFile(path, 'base64')),
+  writeFile: (path, text) =>
+    fs.writeFile(path, text, 'utf8').catch(rethrowWriteError),
+  writeBytes: (path, bytes) =>
+    fs.writeFile(path, fromByteArray(bytes), 'base64').catch(rethrowWriteError),
   appendFile: async (path, text) => {
     await BlobUtil.fs.appendFile(path, text, 'utf8').catch(rethrowWriteError);
   },

@@ -12,7 +12,6 @@ export async function clearBackup(
   await files.writeFile(
     `${directory}/cleared.json`,
     JSON.stringify({ clearedAt: clock.now() }),
-    'utf8',
   );
   backupInfos.removeItem(workspaceId);
   restoreSummaries.removeItem(workspaceId);

@@ -138,7 +138,7 @@ export async function writeSnapshot(
       omittedGroupCount: allSections.length - sections.length,
     };
     await files.removePath(path);
-    await files.writeFile(path, `${JSON.stringify(header)}\n`, 'utf8');
+    await files.writeFile(path, `${JSON.stringify(header)}\n`);
     let byteCount = await files.getByteCount(path);
     const writtenSections: WrittenSection[] = [];
     for (const section of sections) {

@@ -40,7 +40,7 @@ export function createReportService(context: ServiceContext): ReportService {
     assertHasIssues(content);
     const directory = await cache.createShareDirectory();
     const path = `${directory}/${getReportFileName(content, 'csv')}`;
-    await files.writeFile(path, buildIssueCsv(content.issues), 'utf8');
+    await files.writeFile(path, buildIssueCsv(content.issues));
     await shareSheet.shareFiles({
       paths: [path],
       mimeType: 'text/csv',

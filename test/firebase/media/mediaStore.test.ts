@@ -18,6 +18,7 @@ import {
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./nodeFileLibrary'));
 jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-quick-base64', () => ({}));
 
 const createActor = setUpActorClients();
 
