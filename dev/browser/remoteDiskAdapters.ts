@@ -87,9 +87,6 @@ export function createRemoteDiskAdapters(
     openStorage,
     imageResizer: { resizeImage: bindProcedure('resizeImage') },
     imageFlattener: { flattenImage: bindProcedure('flattenImage') },
-    pdfConverter: {
-      imageEmbedding: 'data_uri',
-      convertHtml: bindProcedure('convertHtml'),
-    },
+    pdfConverter: { convertHtml: bindProcedure('convertHtml') },
   };
 }

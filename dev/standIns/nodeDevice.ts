@@ -15,7 +15,6 @@ export function createNodeDevice(
 ): DeviceAdapters {
   const files = createNodeFileSystem(rootDirectory);
   const storageLog = createStorageLogFile(files.documentDirectory);
-  const isIos = controls.getState().platform === 'ios';
   return createSimulatedDevice(
     {
       files,
@@ -26,7 +25,6 @@ export function createNodeDevice(
       imageResizer: createSharpResizer(files.cacheDirectory),
       imageFlattener: createSharpFlattener(files.cacheDirectory),
       pdfConverter: {
-        imageEmbedding: isIos ? 'data_uri' : 'file_uri',
         convertHtml: (html, paperSize) =>
           convertHtml(html, paperSize, files.cacheDirectory),
       },

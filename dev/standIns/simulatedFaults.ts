@@ -71,7 +71,6 @@ export function addSimulatedFaults(
       ),
     },
     pdfConverter: {
-      ...pdfConverter,
       convertHtml: guardProcessing(pdfConverter.convertHtml, 'isPdfFailing'),
     },
   };

@@ -110,9 +110,10 @@ export interface PdfFile {
 }
 
 export interface PdfConverter {
-  /** How `<img>` elements must refer to local images in this converter. */
-  imageEmbedding: 'data_uri' | 'file_uri';
-  /** Writes a temporary file. The caller serialises calls and times them out. */
+  /**
+   * Writes a temporary file. The caller serialises calls and times them out.
+   * Images must be data URIs, because an iPhone loads no file URI.
+   */
   convertHtml(html: string, paperSize: PaperSize): Promise<PdfFile>;
 }
 

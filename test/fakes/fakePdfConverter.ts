@@ -1,28 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
+import { PDFDocument, PDFName, PDFStream } from '@cantoo/pdf-lib';
 import type { ConvertHtml } from 'dev/standIns/chromiumPdf';
 
-/** Writes the HTML itself as the PDF file, and counts its page elements. */
-export const convertHtmlWithoutBrowser: ConvertHtml = async (
-  html,
-  _paperSize,
-  outputDirectory,
-) => {
-  const path = `${outputDirectory}/${randomUUID()}.pdf`;
-  await fs.writeFile(path, html);
-  return { path, pageCount: html.split('class="page"').length - 1 };
-};
+const HTML_KEY = PDFName.of('SourceHtml');
 
-/** Pads the file to `sizeRatio` times the size of its `file://` images. */
-export function createSizedConverter(sizeRatio: number): ConvertHtml {
-  return async (html, ...args) => {
-    const pdf = await convertHtmlWithoutBrowser(html, ...args);
-    let imageByteCount = 0;
-    for (const [, uri] of html.matchAll(/<img src="(file:[^"]+)"/g)) {
-      imageByteCount += (await fs.stat(fileURLToPath(uri))).size;
+/**
+ * Writes a PDF that holds the HTML and its images, and draws nothing. Each
+ * image adds `extraByteCount` bytes to the file.
+ */
+export function createFakeConverter(extraByteCount = 0): ConvertHtml {
+  return async (html, _paperSize, outputDirectory) => {
+    const document = await PDFDocument.create();
+    const { catalog, context } = document;
+    catalog.set(HTML_KEY, context.register(context.stream(Buffer.from(html))));
+    for (const [, dataUri] of html.matchAll(/<img src="([^"]+)"/g)) {
+      await document.embedPng(dataUri);
+      context.register(context.stream(new Uint8Array(extraByteCount)));
     }
-    await fs.truncate(pdf.path, imageByteCount * sizeRatio);
-    return pdf;
+    const path = `${outputDirectory}/${randomUUID()}.pdf`;
+    await fs.writeFile(path, await document.save({ objectsPerTick: Infinity }));
+    return { path, pageCount: html.split('class="page"').length - 1 };
   };
+}
+
+export const convertHtmlWithoutBrowser = createFakeConverter();
+
+/** Returns the HTML from which the fake converter made a report. */
+export async function getFakePdfHtml(pdf: Uint8Array) {
+  const { catalog } = await PDFDocument.load(pdf, { parseSpeed: Infinity });
+  const htmlStream = catalog.lookup(HTML_KEY, PDFStream);
+  return Buffer.from(htmlStream.getContents()).toString();
 }

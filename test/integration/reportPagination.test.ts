@@ -9,7 +9,13 @@ import { companySchema, reportTextsSchema } from 'src/domain/reportSchemas';
 import { parseInput } from 'src/domain/schemas';
 import { renderReportHtml } from 'src/services/report/layout/reportHtml';
 import type { ReportImages } from 'src/services/report/layout/reportPartInput';
-import type { Size } from 'src/types/common';
+import { parseJpeg } from 'src/services/report/pdfJpeg';
+import {
+  createProxyUri,
+  replaceProxies,
+} from 'src/services/report/photoProxies';
+import { createJpeg } from 'test/support/createJpeg';
+import { listDrawnJpegs } from 'test/support/pdfImages';
 import {
   reportArbitrary,
   type ReportSample,
@@ -17,6 +23,9 @@ import {
 import { createReportContext } from 'test/support/reportSupport';
 
 const SEEDS = range(Number(process.env.REPORT_SEED_COUNT ?? 12));
+const LOGO_URI = `data:image/svg+xml,${encodeURIComponent(
+  '<svg xmlns="http://www.w3.org/2000/svg" width="600" height="150"/>',
+)}`;
 
 let browser: Browser;
 let page: Page;
@@ -29,17 +38,11 @@ beforeAll(async () => {
 
 afterAll(() => browser.close());
 
-function createImage({ width, height }: Size) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" style="background:tan"/>`;
-  const path = `data:image/svg+xml,${encodeURIComponent(svg)}`;
-  return { path, byteCount: 0, isFlattened: true };
-}
-
 function renderSample({ groupName, project, issues, options }: ReportSample) {
   const context = createReportContext();
   const { id: projectId, groupId } = context.project;
   const images: ReportImages = {
-    logo: createImage({ width: 600, height: 150 }),
+    logo: { path: LOGO_URI, byteCount: 0 },
     photos: new Map(),
   };
   context.actions.renameGroup(groupId, groupName);
@@ -52,7 +55,8 @@ function renderSample({ groupName, project, issues, options }: ReportSample) {
       const photo = { id, createdAt: 0, markup: [], isAfter, ...size };
       context.actions.addPhoto(issue.id, photo);
       if (!isMissing) {
-        images.photos.set(id, createImage(size));
+        const path = createProxyUri(images.photos.size);
+        images.photos.set(id, { path, byteCount: 0, isFlattened: true });
       }
     }
   }
@@ -142,5 +146,36 @@ describe.each(SEEDS)('the random report with seed %i', seed => {
       .flatMap(issue => issue.photos)
       .map(photo => report.images.photos.get(photo.id)?.path ?? null);
     expect(sources).toEqual(expectedSources);
+  });
+
+  it('stretches no photo by more than 2 px', async () => {
+    const boxes = await page.$$eval('.photo img', elements =>
+      elements.map(element => element.getBoundingClientRect().toJSON()),
+    );
+
+    const errors = report.issues
+      .flatMap(issue => issue.photos)
+      .filter(photo => report.images.photos.has(photo.id))
+      .flatMap((photo, index) => {
+        const { width, height } = boxes[index];
+        const scale = Math.min(width / photo.width, height / photo.height);
+        return [width - photo.width * scale, height - photo.height * scale];
+      });
+    expect(errors.filter(error => error > 2)).toEqual([]);
+  });
+
+  it('draws every photo once and in order in the PDF', async () => {
+    const jpegs = await Promise.all(
+      range(report.images.photos.size).map(index =>
+        createJpeg({ width: index + 1 }),
+      ),
+    );
+
+    const pdf = await replaceProxies(
+      await page.pdf({ format: report.content.options.paperSize }),
+      await Promise.all(jpegs.map(parseJpeg)),
+    );
+
+    expect(await listDrawnJpegs(pdf)).toEqual(jpegs);
   });
 });

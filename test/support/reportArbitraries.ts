@@ -42,6 +42,8 @@ const PHOTO_SIZES = [
   [2048, 2048],
   [2048, 200],
   [200, 2048],
+  [2048, 1],
+  [1, 2048],
 ].map(([width, height]) => ({ width, height }));
 
 /** Repeats a few words up to a short, an arbitrary or the maximum length. */

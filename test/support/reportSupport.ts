@@ -10,6 +10,7 @@ import { createReportService } from 'src/services/report/reportService';
 import type { ServiceContext } from 'src/services/serviceContext';
 import type { IssueFields } from 'src/types/records';
 import type { ReportOptions, Signature } from 'src/types/report';
+import { getFakePdfHtml } from 'test/fakes/fakePdfConverter';
 import { createTestContext, type TestDeviceOptions } from './testDevice';
 
 export const REPORT_DATE = '2027-01-08';
@@ -32,7 +33,8 @@ function listPageTexts(html: string) {
 
 /** Reads a file that the fake converter wrote. */
 export async function readFakePdfText(path: string) {
-  return listPageTexts(await fs.readFile(path, 'utf8')).join(' ');
+  const html = await getFakePdfHtml(await fs.readFile(path));
+  return listPageTexts(html).join(' ');
 }
 
 /** Adds an issue with a photo whose small report copy has `byteCount` bytes. */
@@ -73,9 +75,13 @@ export function createReportContext(deviceOptions?: TestDeviceOptions) {
     return report;
   }
 
-  async function buildHtml(options?: Partial<ReportOptions>) {
+  async function buildPdf(options?: Partial<ReportOptions>) {
     const report = await buildReport(options);
-    return fs.readFile(reports.getPreviewPath(report, report.parts[0]), 'utf8');
+    return fs.readFile(reports.getPreviewPath(report, report.parts[0]));
+  }
+
+  async function buildHtml(options?: Partial<ReportOptions>) {
+    return getFakePdfHtml(await buildPdf(options));
   }
 
   return {
@@ -85,6 +91,7 @@ export function createReportContext(deviceOptions?: TestDeviceOptions) {
     reports,
     collectContent,
     buildReport,
+    buildPdf,
     buildHtml,
     buildPageTexts: async (options?: Partial<ReportOptions>) =>
       listPageTexts(await buildHtml(options)),

@@ -11,7 +11,7 @@ import { InlineDateTimePicker } from './InlineDateTimePicker';
 import { openStorage } from './keyValueStorage';
 import { lifecycle } from './lifecycle';
 import { createNetwork } from './network';
-import { createPdfConverter } from './pdfConverter';
+import { pdfConverter } from './pdfConverter';
 import { PdfViewer } from './PdfViewer';
 import { printer } from './printer';
 import { createReminderPermission } from './reminderPermission';
@@ -36,7 +36,7 @@ export function createNativeAdapters(): NativeAdapters {
     imagePicker,
     imageResizer,
     imageFlattener,
-    pdfConverter: createPdfConverter(),
+    pdfConverter,
     shareSheet,
     printer,
     network: createNetwork(),

@@ -5,8 +5,8 @@ import {
   resetFileSystemMock,
   simulateFullDisk,
 } from 'test/native/fileSystemLibraryMock';
-import { describeEachPlatform, setPlatform } from 'test/native/platform';
-import { createPdfConverter } from './pdfConverter';
+import { describeEachPlatform } from 'test/native/platform';
+import { pdfConverter } from './pdfConverter';
 
 jest.mock('react-native-html-to-pdf', () => ({ generatePDF: jest.fn() }));
 
@@ -17,21 +17,12 @@ function setNumberOfPages(numberOfPages) {
 }
 
 function convertHtml(paperSize: 'a4' | 'letter' = 'a4') {
-  return createPdfConverter().convertHtml('<p>Report</p>', paperSize);
+  return pdfConverter.convertHtml('<p>Report</p>', paperSize);
 }
 
 beforeEach(() => {
   resetFileSystemMock();
   setNumberOfPages('3');
-});
-
-it.each([
-  ['ios', 'data_uri'],
-  ['android', 'file_uri'],
-] as const)('embeds images on %s as %s', (platform, expectedEmbedding) => {
-  setPlatform(platform);
-
-  expect(createPdfConverter().imageEmbedding).toBe(expectedEmbedding);
 });
 
 describeEachPlatform('convertHtml', () => {
@@ -50,7 +41,6 @@ describeEachPlatform('convertHtml', () => {
         padding: 0,
         bgColor: '#FFFFFF',
         shouldPrintBackgrounds: true,
-        baseURL: 'file:///',
         forceReset: true,
       });
     },

@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { Size } from 'src/types/common';
 import type { PdfConverter, PdfFile } from 'src/types/device';
@@ -20,8 +19,6 @@ async function writePdf(html: string, paperSize: PaperSize): Promise<PdfFile> {
     padding: 0,
     bgColor: '#FFFFFF',
     shouldPrintBackgrounds: true,
-    // Android loads file URIs only into a document that has a file origin.
-    baseURL: 'file:///',
     // Android otherwise refuses a retry while a conversion that hung is running.
     forceReset: true,
   };
@@ -37,11 +34,7 @@ async function writePdf(html: string, paperSize: PaperSize): Promise<PdfFile> {
   );
 }
 
-export function createPdfConverter(): PdfConverter {
-  return {
-    // An iPhone loads no file URI, and Android fails above about 15 MB of HTML.
-    imageEmbedding: Platform.OS === 'ios' ? 'data_uri' : 'file_uri',
-    convertHtml: (html, paperSize) =>
-      writePdf(html, paperSize).catch(rethrowWriteError),
-  };
-}
+export const pdfConverter: PdfConverter = {
+  convertHtml: (html, paperSize) =>
+    writePdf(html, paperSize).catch(rethrowWriteError),
+};

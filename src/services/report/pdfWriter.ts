@@ -2,65 +2,120 @@ import PQueue from 'p-queue';
 import withTimeout from 'p-timeout';
 import { AppError } from 'src/domain/errors';
 import { runInBackground } from 'src/services/runInBackground';
-import type { DeviceAdapters, PdfFile } from 'src/types/device';
+import type { DeviceAdapters } from 'src/types/device';
 import { assertNotCancelled, type BuildControl } from './buildControl';
-import { embedImages } from './embedImages';
-import { renderReportHtml } from './layout/reportHtml';
+import { readDataUri, replaceImagePaths } from './imageUris';
+import { renderReportHtml, type ReportHtml } from './layout/reportHtml';
 import type { ReportPartInput } from './layout/reportPartInput';
+import { parseJpeg, type PdfJpeg } from './pdfJpeg';
+import { createProxyUri, replaceProxies } from './photoProxies';
 
 const BASE_TIMEOUT_MS = 45_000;
 const TIMEOUT_PER_PAGE_MS = 1000;
+const READ_CONCURRENCY = 8;
 
 export interface PdfWriter {
-  /** Resolves to a temporary file, which the caller moves or removes. */
-  writePdf(input: ReportPartInput, control: BuildControl): Promise<PdfFile>;
+  /** Writes one part of a report to `path`, and resolves to its page count. */
+  writePdf(
+    input: ReportPartInput,
+    path: string,
+    control: BuildControl,
+  ): Promise<number>;
 }
 
-export function createPdfWriter(adapters: DeviceAdapters): PdfWriter {
-  const { files, pdfConverter } = adapters;
-  // The converter cannot run twice at once. The HTML is built inside the queue
-  // too, so that only one part's HTML is in memory.
-  const queue = new PQueue({ concurrency: 1 });
+/** The web view's PDF, which has proxies in place of the photos. */
+interface PrintedPages {
+  pdf: Uint8Array;
+  pageCount: number;
+}
 
-  async function convertPart(
-    input: ReportPartInput,
-    control: BuildControl,
-  ): Promise<PdfFile> {
-    assertNotCancelled(control);
-    const { html, pageCount } = renderReportHtml(input);
-    const embeddedHtml = await embedImages(adapters, html);
-    assertNotCancelled(control);
-    const { paperSize } = input.content.options;
-    const conversion = pdfConverter.convertHtml(embeddedHtml, paperSize);
+export function listPhotoPaths({ issues, images }: ReportPartInput): string[] {
+  return issues
+    .flatMap(issue => issue.photos)
+    .flatMap(photo => images.photos.get(photo.id)?.path ?? []);
+}
+
+export function createPdfWriter({
+  files,
+  pdfConverter,
+}: DeviceAdapters): PdfWriter {
+  // The converter cannot run twice at once, and only one part's photos may be
+  // in memory.
+  const partQueue = new PQueue({ concurrency: 1 });
+  const readQueue = new PQueue({ concurrency: READ_CONCURRENCY });
+
+  async function readPhoto(path: string): Promise<PdfJpeg> {
+    const jpeg = await readQueue.add(() => files.readBytes(path));
     try {
-      const pdf = await withTimeout(conversion, {
-        milliseconds: BASE_TIMEOUT_MS + TIMEOUT_PER_PAGE_MS * pageCount,
-      });
-      if (pdf.pageCount < pageCount) {
-        throw new Error(`pageCount=${pdf.pageCount}, expected ${pageCount}`);
-      }
-      return pdf;
+      return await parseJpeg(jpeg);
     } catch (error) {
-      // A conversion that timed out can still write its file later.
-      runInBackground('removeRejectedPdf', async () => {
-        const rejectedPdf = await conversion.catch(() => null);
-        return rejectedPdf && files.removePath(rejectedPdf.path);
-      });
+      // `path` is a report copy, which a retry builds again.
+      await files.removePath(path);
       throw error;
     }
   }
 
+  async function renderProxyHtml(input: ReportPartInput): Promise<ReportHtml> {
+    const urisByPath = new Map(
+      listPhotoPaths(input).map((path, index) => [path, createProxyUri(index)]),
+    );
+    const { logo } = input.images;
+    if (logo) {
+      urisByPath.set(logo.path, await readDataUri(files, logo.path));
+    }
+    const { html, pageCount } = renderReportHtml(input);
+    return { html: replaceImagePaths(html, urisByPath), pageCount };
+  }
+
+  async function printPages(input: ReportPartInput): Promise<PrintedPages> {
+    const { html, pageCount: expectedCount } = await renderProxyHtml(input);
+    const { paperSize } = input.content.options;
+    const conversion = pdfConverter.convertHtml(html, paperSize);
+    try {
+      const { path, pageCount } = await withTimeout(conversion, {
+        milliseconds: BASE_TIMEOUT_MS + TIMEOUT_PER_PAGE_MS * expectedCount,
+      });
+      if (pageCount < expectedCount) {
+        throw new Error(`pageCount=${pageCount}, expected ${expectedCount}`);
+      }
+      return { pdf: await files.readBytes(path), pageCount };
+    } finally {
+      // A conversion that timed out can still write its file later.
+      runInBackground('removePrintedPages', async () => {
+        const pdfFile = await conversion.catch(() => null);
+        return pdfFile && files.removePath(pdfFile.path);
+      });
+    }
+  }
+
+  async function writePart(
+    input: ReportPartInput,
+    path: string,
+    control: BuildControl,
+  ): Promise<number> {
+    assertNotCancelled(control);
+    const printing = printPages(input);
+    const photoReads = listPhotoPaths(input).map(readPhoto);
+    // A failed read must not free partQueue while the converter is running.
+    await Promise.allSettled([printing, ...photoReads]);
+    const { pdf, pageCount } = await printing;
+    const photos = await Promise.all(photoReads);
+    assertNotCancelled(control);
+    await files.writeBytes(path, await replaceProxies(pdf, photos));
+    return pageCount;
+  }
+
   return {
-    async writePdf(input, control) {
+    async writePdf(input, path, control) {
       try {
-        return await queue.add(() => convertPart(input, control));
+        return await partQueue.add(() => writePart(input, path, control));
       } catch (error) {
         if (error instanceof AppError) {
           throw error;
         }
         throw new AppError(
           'pdf_failed',
-          `cannot convert partNumber=${input.partNumber}: ${error}`,
+          `cannot write partNumber=${input.partNumber}: ${error}`,
           'The PDF could not be created. Your issues and photos are safe.',
         );
       }

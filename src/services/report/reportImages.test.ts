@@ -2,6 +2,7 @@ import fs from 'node:fs/promises';
 import { addPhoto, CENTER_CIRCLE } from 'dev/sampleData/builders';
 import { buildMarkupSvg } from 'src/domain/markup/markupSvg';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
+import { listStoredJpegs } from 'test/support/pdfImages';
 import { createReportContext } from 'test/support/reportSupport';
 import type { TestDeviceOptions } from 'test/support/testDevice';
 
@@ -14,13 +15,10 @@ async function createContextWithPhoto(options?: TestDeviceOptions) {
   return { ...context, photo, originalPath };
 }
 
-it.each([
-  ['ios', '<img src="data:image/jpeg;base64,/9j/'],
-  ['android', '<img src="file:///'],
-] as const)('embeds photos on %s as %s', async (platform, expectedHtml) => {
-  const { buildHtml } = await createContextWithPhoto({ platform });
+it('passes no photo to the converter', async () => {
+  const { buildHtml } = await createContextWithPhoto();
 
-  expect(await buildHtml()).toContain(expectedHtml);
+  expect(await buildHtml()).not.toMatch(/image\/jpeg|\.jpg/);
 });
 
 it('reuses the copy that was prepared after capture', async () => {
@@ -49,6 +47,28 @@ it('counts a damaged photo as missing', async () => {
   await fs.writeFile(originalPath, 'not a JPEG');
 
   expect(await buildReport()).toMatchObject({ missingPhotoCount: 1 });
+});
+
+describe('a report copy that a crash left empty', () => {
+  async function runFirstBuild() {
+    const context = await createContextWithPhoto();
+    const { photos, workspace, photo, buildReport } = context;
+    const path = await photos.getImagePath(workspace, photo, 'reportSmall');
+    await fs.truncate(path!);
+    return { ...context, error: await buildReport().catch(error => error) };
+  }
+
+  it('fails the build instead of printing an empty frame', async () => {
+    const { error } = await runFirstBuild();
+
+    expect(error).toMatchObject({ code: 'pdf_failed' });
+  });
+
+  it('is built again by a retry', async () => {
+    const { buildPdf } = await runFirstBuild();
+
+    expect(await listStoredJpegs(await buildPdf())).toHaveLength(1);
+  });
 });
 
 it('draws the marks over the photo when flattening fails', async () => {

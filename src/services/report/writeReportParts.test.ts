@@ -1,4 +1,4 @@
-import { createSizedConverter } from 'test/fakes/fakePdfConverter';
+import { createFakeConverter } from 'test/fakes/fakePdfConverter';
 import {
   addIssueWithPhotoSize,
   createReportContext,
@@ -12,7 +12,7 @@ async function createContext(
   photoByteCounts: number[],
   options?: TestDeviceOptions,
 ) {
-  const context = createReportContext({ platform: 'android', ...options });
+  const context = createReportContext(options);
   for (const byteCount of photoByteCounts) {
     await addIssueWithPhotoSize(context, context.project.id, byteCount);
   }
@@ -69,9 +69,9 @@ it('signs off only the last part', async () => {
   expect(texts.map(text => text.includes('Sign-off'))).toEqual([false, true]);
 });
 
-it('keeps to the size limit when the converter inflates the photos', async () => {
+it('keeps to the size limit when the pages are larger than estimated', async () => {
   const { buildReport } = await createContext([2e6, 2e6, 2e6, 2e6], {
-    convertHtml: createSizedConverter(3),
+    convertHtml: createFakeConverter(4e6),
   });
 
   const { parts } = await buildReport();
@@ -82,7 +82,7 @@ it('keeps to the size limit when the converter inflates the photos', async () =>
 
 it('refuses an issue that exceeds the size limit alone', async () => {
   const { buildReport } = await createContext([7e6], {
-    convertHtml: createSizedConverter(3),
+    convertHtml: createFakeConverter(14e6),
   });
 
   await expect(buildReport()).rejects.toMatchObject({

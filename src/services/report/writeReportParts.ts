@@ -32,16 +32,15 @@ async function writePart(
   partCount: number,
 ): Promise<ReportPart> {
   const input = { content, images, issues, partNumber, partCount };
-  const pdf = await pdfWriter.writePdf(input, control);
   const path = getPartPath(outputDirectory, partNumber);
-  await files.moveFile(pdf.path, path);
+  const pageCount = await pdfWriter.writePdf(input, path, control);
   assertNotCancelled(control);
   control.onProgress?.(partNumber / partCount);
   const partLabel = describePart(partNumber, partCount);
   return {
     number: partNumber,
     fileName: getReportFileName(content, 'pdf', partLabel),
-    pageCount: pdf.pageCount,
+    pageCount,
     byteCount: await files.getByteCount(path),
     firstIssueNumber: issues[0].number,
     lastIssueNumber: issues[issues.length - 1].number,
@@ -66,8 +65,8 @@ function getReducedBudget(
 }
 
 /**
- * Writes PDFs of at most MAX_PART_BYTE_COUNT. A converter that re-encodes the
- * photos exceeds the estimate, and the issues are then split again.
+ * Writes PDFs of at most MAX_PART_BYTE_COUNT. Embedded system fonts and emoji
+ * can exceed the estimate, and the issues are then split again.
  */
 export async function writeReportParts(
   job: PartsJob,

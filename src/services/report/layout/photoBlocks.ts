@@ -1,3 +1,4 @@
+import { round } from 'es-toolkit';
 import { escape as escapeHtml } from 'html-escaper';
 import { formatDate } from 'src/domain/dates';
 import { buildMarkupSvg } from 'src/domain/markup/markupSvg';
@@ -12,6 +13,19 @@ import {
 import { PHOTO_GAP, type PhotoFrame } from './photoRows';
 import type { PhotoImage, ReportImages } from './reportPartInput';
 
+/** A web view does not draw an image that rounds to no pixels. */
+const MIN_IMAGE_EDGE = 2;
+
+/** The CSS padding that letterboxes a photo in a frame of another shape. */
+function getFramePadding({ photo, width, height }: PhotoFrame): string {
+  const scale = Math.min(width / photo.width, height / photo.height);
+  const imageWidth = Math.max(photo.width * scale, MIN_IMAGE_EDGE);
+  const imageHeight = Math.max(photo.height * scale, MIN_IMAGE_EDGE);
+  const vertical = round((height - imageHeight) / 2, 2);
+  const horizontal = round((width - imageWidth) / 2, 2);
+  return `padding:${vertical}px ${horizontal}px`;
+}
+
 function renderPhoto(frame: PhotoFrame, image: PhotoImage | undefined): string {
   const size = `width:${frame.width}px;height:${frame.height}px`;
   if (!image) {
@@ -20,7 +34,8 @@ function renderPhoto(frame: PhotoFrame, image: PhotoImage | undefined): string {
   const { photo } = frame;
   const marksSvg = image.isFlattened ? '' : buildMarkupSvg(photo.markup, photo);
   const imageHtml = `<img src="${escapeHtml(image.path)}" alt="">`;
-  return `<div class="photo" style="${size}">${imageHtml}${marksSvg}</div>`;
+  const style = `${size};${getFramePadding(frame)}`;
+  return `<div class="photo" style="${style}">${imageHtml}${marksSvg}</div>`;
 }
 
 function createCaption(photo: PhotoContent, width: number): Block {

@@ -32,7 +32,7 @@ const PAGE_NUMBER_WIDTH = 130;
 const MAX_ISSUE_COUNT_WITHOUT_INDEX = 8;
 
 export interface ReportHtml {
-  /** Each `<img>` has a file path as its `src`, for embedImages to replace. */
+  /** Each `<img>` has a file path as its `src`, for replaceImagePaths. */
   html: string;
   pageCount: number;
 }

@@ -23,7 +23,7 @@ main > *, footer { text-align: left; }
 footer { position: absolute; bottom: 0; }
 .breakable { line-break: anywhere; }
 .row { display: flex; }
-.row > div { flex: none; }
+.row > * { flex: none; }
 .top { align-items: flex-start; }
 .middle { align-items: center; }
 .bottom { align-items: flex-end; }
@@ -39,7 +39,7 @@ footer { position: absolute; bottom: 0; }
 .chip { justify-content: center; border-radius: 11px; }
 .icon { flex: none; width: 10px; height: 10px; fill: currentColor; fill-rule: evenodd; }
 .photo { position: relative; }
-.photo img { display: block; width: 100%; height: 100%; object-fit: contain; border-radius: 8px; }
+.photo img { display: block; width: 100%; height: 100%; border-radius: 8px; }
 .photo svg { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
 .placeholder { justify-content: center; text-align: center; border: 1px dashed ${COLORS.inputOutline}; border-radius: 8px; }
 .signature { display: block; fill: none; stroke: currentColor; stroke-linecap: round; stroke-linejoin: round; }
