@@ -6,11 +6,20 @@ import { wrapText } from './wrapText';
 // Each function here writes a size into the HTML and adds the same size to the
 // height, so the two cannot disagree. All sizes are CSS pixels.
 
+interface HtmlElement {
+  tag: 'div' | 'p';
+  className: string;
+  style: string;
+  content: string;
+}
+
 /** HTML that is never split across pages. */
 export interface Block {
   html: string;
   /** An upper bound of the rendered height. */
   height: number;
+  /** Set when `html` is one element that can take a width and padding. */
+  element?: HtmlElement;
 }
 
 export interface Cell {
@@ -20,6 +29,22 @@ export interface Cell {
 }
 
 export const RULE: Block = { html: '<div class="rule"></div>', height: 1 };
+
+function createElementBlock(element: HtmlElement, height: number): Block {
+  const { tag, className, style, content } = element;
+  const html = `<${tag} class="${className}" style="${style}">${content}</${tag}>`;
+  return { html, height, element };
+}
+
+/** Adds no wrapper unless it must, as print time grows with each element. */
+function addStyle(block: Block, property: string, value: string): Block {
+  const element: HtmlElement =
+    block.element && !block.element.style.includes(property)
+      ? block.element
+      : { tag: 'div', className: '', style: '', content: block.html };
+  const style = `${element.style}${property}:${value};`;
+  return createElementBlock({ ...element, style }, block.height);
+}
 
 export function createSpacer(height: number): Block {
   return { html: `<div style="height:${height}px"></div>`, height };
@@ -33,10 +58,10 @@ export function createText(
 ): Block {
   const lines = wrapText(text, styleName, width);
   const className = tone ? `${styleName} ${tone}` : styleName;
-  return {
-    html: `<p class="${className}">${lines.join('')}</p>`,
-    height: lines.length * TEXT_STYLES[styleName].lineHeight,
-  };
+  return createElementBlock(
+    { tag: 'p', className, style: '', content: lines.join('') },
+    lines.length * TEXT_STYLES[styleName].lineHeight,
+  );
 }
 
 /** Body text as one block per line, so that it can continue on another page. */
@@ -47,7 +72,7 @@ export function createBodyLines(text: string, width: number): Block[] {
 
 export function padBlock(block: Block, top: number, bottom: number): Block {
   return {
-    html: `<div style="padding:${top}px 0 ${bottom}px">${block.html}</div>`,
+    ...addStyle(block, 'padding', `${top}px 0 ${bottom}px`),
     height: top + block.height + bottom,
   };
 }
@@ -69,14 +94,18 @@ export function createRow(
   alignment: 'top' | 'middle' | 'bottom' = 'top',
 ): Block {
   const cellsHtml = cells.map(({ width, block, isRightAligned }) => {
-    const textAlign = isRightAligned ? ';text-align:right' : '';
-    return `<div style="width:${width}px${textAlign}">${block.html}</div>`;
+    const cell = addStyle(block, 'width', `${width}px`);
+    return (isRightAligned ? addStyle(cell, 'text-align', 'right') : cell).html;
   });
-  const attributes = `class="row ${alignment}" style="gap:${gap}px"`;
-  return {
-    html: `<div ${attributes}>${cellsHtml.join('')}</div>`,
-    height: Math.max(...cells.map(cell => cell.block.height)),
-  };
+  return createElementBlock(
+    {
+      tag: 'div',
+      className: `row ${alignment}`,
+      style: `gap:${gap}px;`,
+      content: cellsHtml.join(''),
+    },
+    Math.max(...cells.map(cell => cell.block.height)),
+  );
 }
 
 export function getColumnWidth(
