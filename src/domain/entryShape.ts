@@ -37,13 +37,16 @@ function isMark(mark: Mark | null): boolean {
   );
 }
 
+export function isMarkup(markup: Mark[] | null): boolean {
+  return Array.isArray(markup) && markup.every(isMark);
+}
+
 export function isPhotoContent(photo: PhotoContent | null): boolean {
   return (
     typeof photo?.id === 'string' &&
     photo.width > 0 &&
     photo.height > 0 &&
-    Array.isArray(photo.markup) &&
-    photo.markup.every(isMark)
+    isMarkup(photo.markup)
   );
 }
 

@@ -1,8 +1,8 @@
 import { isPlainObject, isString } from 'es-toolkit';
-import type { IssueDraft } from 'src/types/draft';
+import type { IssueDraft, MarkupDraft } from 'src/types/draft';
 import type { Report, ReportPart } from 'src/types/report';
 import type { Membership } from 'src/types/sharing';
-import { isIssueFields, isPhotoContent } from './entryShape';
+import { isIssueFields, isMarkup, isPhotoContent } from './entryShape';
 
 // Each function checks that a parsed object has the fields that the app reads.
 
@@ -16,6 +16,10 @@ export function isDraft(draft: IssueDraft): boolean {
     isIssueFields({ ...draft.fallbackFields, ...draft.changedFields }) &&
     draft.photos.every(isPhotoContent)
   );
+}
+
+export function isMarkupDraft(draft: MarkupDraft): boolean {
+  return isMarkup(draft.markup);
 }
 
 // `number` and `fileName` become path segments.

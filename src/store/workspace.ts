@@ -1,8 +1,13 @@
 import { groupBy } from 'es-toolkit';
-import { isDraft, isMembership, isReport } from 'src/domain/storedItemShape';
+import {
+  isDraft,
+  isMarkupDraft,
+  isMembership,
+  isReport,
+} from 'src/domain/storedItemShape';
 import type { Timestamp } from 'src/types/common';
 import type { DeviceAdapters } from 'src/types/device';
-import type { IssueDraft } from 'src/types/draft';
+import type { IssueDraft, MarkupDraft } from 'src/types/draft';
 import type { Report } from 'src/types/report';
 import type { Membership } from 'src/types/sharing';
 import { openJsonStorage, type JsonStorage } from './jsonStorage';
@@ -32,6 +37,7 @@ export interface Workspace {
   records: RecordStore;
   metadata: StoredValue<WorkspaceMetadata>;
   drafts: StoredMap<IssueDraft>;
+  markupDrafts: StoredMap<MarkupDraft>;
   reports: StoredMap<Report>;
   /** The account's own memberships of other people's groups. */
   memberships: StoredMap<Membership>;
@@ -57,6 +63,12 @@ export function loadWorkspace(
       pausedGroupIds: [],
     }),
     drafts: createStoredMap(storage, 'drafts', keys.drafts, isDraft),
+    markupDrafts: createStoredMap(
+      storage,
+      'markupDrafts',
+      keys.markupDrafts,
+      isMarkupDraft,
+    ),
     reports: createStoredMap(storage, 'reports', keys.reports, isReport),
     memberships: createStoredMap(
       storage,

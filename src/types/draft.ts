@@ -27,6 +27,9 @@ export interface IssueDraft {
   replacementId: string | null;
 }
 
+/** The marks of a photo that were drawn but not yet saved. */
+export type MarkupDraft = Pick<PhotoContent, 'id' | 'markup'>;
+
 /** Identifies the issue being edited, which need not exist yet. */
 export interface DraftTarget {
   projectId: string;

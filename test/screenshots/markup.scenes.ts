@@ -41,6 +41,15 @@ test('markup', async ({ app }) => {
   await captureState(app, 'markup-save-failed');
 });
 
+test('recovered marks', async ({ app }) => {
+  await seedPhoto(app);
+  await openSavedPhoto(app);
+  await dragOnPhoto(app, [0.33, 0.2], [0.67, 0.8]);
+  await app.page.getByRole('img', { name: /red circle/ }).waitFor();
+  await openSavedPhoto(app);
+  await captureState(app, 'markup-recovered');
+});
+
 test('missing photo', async ({ app }) => {
   const photo = await seedPhoto(app);
   const { photos, stores } = app.loadContext();

@@ -14,8 +14,15 @@ export type MarkupAction =
   | { type: 'select'; markIndex: number | null }
   | { type: 'deleteSelected' | 'clear' | 'undo' | 'redo' };
 
-export function createMarkupHistory(marks: Mark[]): MarkupHistory {
-  return { versions: [marks], versionIndex: 0, selectedIndex: null };
+/** `draftMarks` that differ from `savedMarks` become an edit that can be undone. */
+export function createMarkupHistory(
+  savedMarks: Mark[],
+  draftMarks: Mark[] = savedMarks,
+): MarkupHistory {
+  return addVersion(
+    { versions: [savedMarks], versionIndex: 0, selectedIndex: null },
+    draftMarks,
+  );
 }
 
 export function getMarks({ versions, versionIndex }: MarkupHistory): Mark[] {

@@ -1,75 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import type {
-  GestureTouchEvent,
-  PanGesture,
-} from 'react-native-gesture-handler';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { act, screen } from '@testing-library/react-native';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { createMark } from 'test/support/createMark';
 import { createSavedIssueContext } from 'test/support/draftContext';
-import { makeGroupReadOnly } from 'test/support/memberships';
+import {
+  CIRCLE,
+  dragFinger,
+  expectMarks,
+  openPhoto,
+  renderMarkup,
+  sendTouches,
+} from 'test/support/markupScreenActions';
 import { pressButton, selectOption } from 'test/support/renderApp';
 import { renderIssueList } from 'test/support/renderIssueList';
-
-/** The shape of the test photo, which therefore fills it. */
-const VIEWPORT = { width: 400, height: 300 };
-const CIRCLE = createMark('circle', [0.2, 0.2], [0.5, 0.6]);
-
-type TouchCallback = `onTouches${'Down' | 'Move' | 'Up' | 'Cancel'}`;
-
-/** Each of `coordinates` is one finger, as fractions of the viewport. */
-async function sendTouches(
-  callback: TouchCallback,
-  ...coordinates: number[][]
-) {
-  const { config } = getByGestureTestId('markup-gesture') as PanGesture;
-  const allTouches = coordinates.map(([x, y]) => ({
-    x: x * VIEWPORT.width,
-    y: y * VIEWPORT.height,
-  }));
-  await act(async () =>
-    config[callback]?.({ allTouches } as GestureTouchEvent),
-  );
-}
-
-async function dragFinger(start: number[], end = start) {
-  await sendTouches('onTouchesDown', start);
-  await sendTouches('onTouchesMove', end);
-  await sendTouches('onTouchesUp', end);
-}
-
-async function openPhoto() {
-  await pressButton('Photo 1');
-  const viewport = await screen.findByTestId('markup-viewport');
-  await act(async () =>
-    fireEvent(viewport, 'layout', { nativeEvent: { layout: VIEWPORT } }),
-  );
-}
-
-/** Opens a saved photo that is marked with CIRCLE. */
-async function renderMarkup({ isViewer = false } = {}) {
-  const context = await createSavedIssueContext(1);
-  context.actions.updatePhoto(context.photoIds[0], { markup: [CIRCLE] });
-  if (isViewer) {
-    makeGroupReadOnly(context, context.groupId);
-  }
-  const app = await renderIssueList(context);
-  await pressButton(/Loose hinge/);
-  await openPhoto();
-  const readMarkup = () => app.readStorage().listSavedPhotos()[0].markup;
-  async function saveMarkup() {
-    await pressButton('Save');
-    await screen.findByLabelText('Title');
-    return readMarkup();
-  }
-  return { ...app, readMarkup, saveMarkup };
-}
-
-function expectMarks(description: string) {
-  expect(screen.getByRole('img')).toHaveAccessibleName(
-    `Photo with ${description}`,
-  );
-}
 
 describe('drawing', () => {
   it('saves a mark in the chosen tool and colour', async () => {

@@ -34,7 +34,7 @@ export function PhotoMarkup({
 }: PhotoMarkupProps): ReactElement {
   const { drafts } = useServices();
   const insets = useSafeAreaInsets();
-  const editor = useMarkupEditor(photo.markup);
+  const editor = useMarkupEditor(photo, canEdit);
   const [isSaving, setIsSaving] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -50,13 +50,18 @@ export function PhotoMarkup({
     }
   }
 
+  function removeDraftAndClose(): void {
+    editor.removeDraft();
+    onClose();
+  }
+
   async function saveMarkup(): Promise<void> {
     editor.dispatch({ type: 'select', markIndex: null });
     setIsSaving(true);
     setErrorMessage(undefined);
     try {
       await drafts.saveMarkup({ issueId, photoId: photo.id }, editor.marks);
-      onClose();
+      removeDraftAndClose();
     } catch (error) {
       setErrorMessage(getUserMessage(error));
     } finally {
@@ -97,6 +102,15 @@ export function PhotoMarkup({
         onClose={requestClose}
       >
         {canvas}
+        {editor.isRecovered && errorMessage === undefined && (
+          <View style={[styles.banner, styles.notice]}>
+            <Banner
+              tone="info"
+              icon="clock-rotate-left"
+              message="Your unsaved marks have been recovered."
+            />
+          </View>
+        )}
         {errorMessage !== undefined && (
           <View style={styles.banner}>
             <Banner
@@ -110,7 +124,7 @@ export function PhotoMarkup({
       {isDiscarding && (
         <DiscardDialog
           message="Your changes to the marks will not be saved. The photo is kept."
-          onDiscard={onClose}
+          onDiscard={removeDraftAndClose}
           onCancel={() => setIsDiscarding(false)}
         />
       )}
@@ -128,4 +142,5 @@ const styles = StyleSheet.create({
     maxWidth: SIZES.maxColumnWidth,
     padding: GUTTER,
   },
+  notice: { top: 0, pointerEvents: 'none' },
 });

@@ -1,17 +1,14 @@
 import { attempt } from 'es-toolkit';
-import { useReducer, useState } from 'react';
+import { useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import {
-  createMarkupHistory,
-  getMarks,
-  reduceMarkupHistory,
-  type MarkupAction,
-} from 'src/domain/markup/markupHistory';
+import { getMarks, type MarkupAction } from 'src/domain/markup/markupHistory';
 import { NO_ZOOM, type Zoom } from 'src/domain/markup/photoFrame';
 import { useSetting } from 'src/hooks/useAppState';
 import { useServices } from 'src/hooks/useServices';
 import type { Mark, MarkupColor, MarkupTool } from 'src/types/markup';
+import type { PhotoContent } from 'src/types/records';
 import type { Settings } from 'src/types/settings';
+import { useMarkupHistory } from './useMarkupHistory';
 
 export type EditorTool = MarkupTool | 'select';
 
@@ -24,18 +21,22 @@ export interface MarkupEditor {
   zoom: SharedValue<Zoom>;
   canUndo: boolean;
   canRedo: boolean;
+  isRecovered: boolean;
   dispatch(action: MarkupAction): void;
+  removeDraft(): void;
   selectMark(markIndex: number | null): void;
   selectTool(tool: EditorTool): void;
   selectColor(color: MarkupColor): void;
 }
 
-export function useMarkupEditor(initialMarks: Mark[]): MarkupEditor {
+export function useMarkupEditor(
+  photo: PhotoContent,
+  canEdit: boolean,
+): MarkupEditor {
   const { settings } = useServices().stores;
-  const [history, dispatch] = useReducer(
-    reduceMarkupHistory,
-    initialMarks,
-    createMarkupHistory,
+  const { history, isRecovered, dispatch, removeDraft } = useMarkupHistory(
+    photo,
+    canEdit,
   );
   const [tool, setTool] = useState<EditorTool>(useSetting('markupTool'));
   const [color, setColor] = useState(useSetting('markupColor'));
@@ -56,7 +57,9 @@ export function useMarkupEditor(initialMarks: Mark[]): MarkupEditor {
     zoom,
     canUndo: versionIndex > 0,
     canRedo: versionIndex < versions.length - 1,
+    isRecovered,
     dispatch,
+    removeDraft,
     selectMark(markIndex) {
       setTool('select');
       dispatch({ type: 'select', markIndex });
