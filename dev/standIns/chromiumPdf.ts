@@ -12,6 +12,8 @@ export type ConvertHtml = (
   outputDirectory: string,
 ) => Promise<PdfFile>;
 
+export type PrintPage = (page: Page, paperSize: PaperSize) => Promise<Buffer>;
+
 export interface ChromiumPdf {
   convertHtml: ConvertHtml;
   close(): Promise<void>;
@@ -22,8 +24,13 @@ export function countPdfPages(pdf: Buffer): number {
   return pdf.toString('latin1').split(/\/Type \/Page\b/).length - 1;
 }
 
+const printWithPlaywright: PrintPage = (page, paperSize) =>
+  page.pdf({ format: paperSize, printBackground: true });
+
 /** Launches Chromium on the first conversion. Several devices can share it. */
-export function createChromiumPdf(): ChromiumPdf {
+export function createChromiumPdf(
+  printPage: PrintPage = printWithPlaywright,
+): ChromiumPdf {
   let browser: Promise<Browser> | undefined;
   // Like the phones, a conversion reuses a renderer process that is running.
   const idlePages: Page[] = [];
@@ -38,11 +45,8 @@ export function createChromiumPdf(): ChromiumPdf {
       try {
         await fs.writeFile(htmlPath, html);
         await page.goto(pathToFileURL(htmlPath).href, { timeout: 0 });
-        const pdf = await page.pdf({
-          path,
-          format: paperSize,
-          printBackground: true,
-        });
+        const pdf = await printPage(page, paperSize);
+        await fs.writeFile(path, pdf);
         await page.goto('about:blank');
         idlePages.push(page);
         return { path, pageCount: countPdfPages(pdf) };
