@@ -3,6 +3,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/var/app/Documents',
   CachesDirectoryPath: '/var/app/Caches',
   TemporaryDirectoryPath: '/var/app/tmp/',
+  appendFile: jest.fn(),
   copyFile: jest.fn(),
   exists: jest.fn(),
   getFSInfo: jest.fn(),

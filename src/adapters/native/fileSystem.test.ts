@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { StorageFullError } from 'src/domain/errors';
 import {
   blobFs,
@@ -11,6 +12,12 @@ const JPEG_PREFIX = Uint8Array.of(0xff, 0xd8, 0xff);
 
 function createNativeError(code: string, message: string) {
   return Object.assign(new Error(message), { code });
+}
+
+function listAppendedChunks() {
+  return fs.appendFile.mock.calls.map(([, data, encoding]) =>
+    Buffer.from(data, encoding),
+  );
 }
 
 beforeEach(resetFileSystemMock);
@@ -67,10 +74,20 @@ describe('binary files', () => {
     expect(await fileSystem.readBytes('/a')).toEqual(JPEG_PREFIX);
   });
 
-  it('are written as base64', async () => {
-    await fileSystem.writeBytes('/a', JPEG_PREFIX);
+  it('are written in chunks of 2 MB', async () => {
+    await fileSystem.writeBytes('/a', new Uint8Array(5e6));
 
-    expect(fs.writeFile).toHaveBeenCalledWith('/a', '/9j/', 'base64');
+    expect(listAppendedChunks().map(chunk => chunk.length)).toEqual([
+      2e6, 2e6, 1e6,
+    ]);
+  });
+
+  it('keep their bytes in order across chunks', async () => {
+    const bytes = randomBytes(5e6);
+
+    await fileSystem.writeBytes('/a', bytes);
+
+    expect(Buffer.concat(listAppendedChunks()).equals(bytes)).toBe(true);
   });
 });
 
@@ -109,7 +126,7 @@ describe('backup exclusion', () => {
 
 describe.each([
   ['writeFile', fs.writeFile, () => fileSystem.writeFile('/a', 'x')],
-  ['writeBytes', fs.writeFile, () => fileSystem.writeBytes('/a', JPEG_PREFIX)],
+  ['writeBytes', fs.appendFile, () => fileSystem.writeBytes('/a', JPEG_PREFIX)],
   ['appendFile', blobFs.appendFile, () => fileSystem.appendFile('/a', 'x')],
   ['copyFile', fs.copyFile, () => fileSystem.copyFile('/a', '/b')],
   ['moveFile', fs.moveFile, () => fileSystem.moveFile('/a', '/b')],

@@ -1,9 +1,13 @@
 import * as fs from '@dr.pogodin/react-native-fs';
+import { range } from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { FileEncoding, FileInfo, FileSystem } from 'src/types/device';
 import { encodeFileUri } from './fileUri';
 import { rethrowWriteError } from './storageErrors';
+
+// Android holds several copies of each write on its small Java heap.
+const WRITE_CHUNK_BYTE_COUNT = 2e6;
 
 async function listDirectory(directory: string): Promise<FileInfo[]> {
   if (!(await fs.exists(directory))) {
@@ -31,6 +35,14 @@ async function readFile(path: string, encoding: FileEncoding): Promise<string> {
   return text ?? fs.readFile(path, 'utf8');
 }
 
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await fs.writeFile(path, '', 'base64');
+  for (const offset of range(0, bytes.length, WRITE_CHUNK_BYTE_COUNT)) {
+    const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTE_COUNT);
+    await fs.appendFile(path, fromByteArray(chunk), 'base64');
+  }
+}
+
 async function removePath(path: string): Promise<void> {
   try {
     await fs.unlink(path);
@@ -54,8 +66,7 @@ export const fileSystem: FileSystem = {
   readBytes: async path => toByteArray(await fs.readFile(path, 'base64')),
   writeFile: (path, text) =>
     fs.writeFile(path, text, 'utf8').catch(rethrowWriteError),
-  writeBytes: (path, bytes) =>
-    fs.writeFile(path, fromByteArray(bytes), 'base64').catch(rethrowWriteError),
+  writeBytes: (path, bytes) => writeBytes(path, bytes).catch(rethrowWriteError),
   appendFile: async (path, text) => {
     await BlobUtil.fs.appendFile(path, text, 'utf8').catch(rethrowWriteError);
   },
