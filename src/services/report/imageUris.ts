@@ -18,7 +18,10 @@ export function replaceImagePaths(
   urisByPath: Map<string, string>,
 ): string {
   return html.replace(IMAGE_PATTERN, (_match, escapedPath: string) => {
-    const uri = urisByPath.get(unescapeHtml(escapedPath))!;
+    const uri = urisByPath.get(unescapeHtml(escapedPath));
+    if (uri === undefined) {
+      throw new Error(`urisByPath lacks escapedPath=${escapedPath}`);
+    }
     return `<img src="${uri}"`;
   });
 }

@@ -8,6 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 
 const START_OF_SCAN_MARKER = 0xffda;
+const END_OF_IMAGE_MARKER = 0xffd9;
 const PROFILE_SIGNATURE = 'ICC_PROFILE\0';
 /** The signature, a chunk number and a chunk count. */
 const PROFILE_HEADER_LENGTH = PROFILE_SIGNATURE.length + 2;
@@ -36,8 +37,12 @@ function readColorProfile(jpeg: Uint8Array): Uint8Array {
   return mergeUint8Arrays(chunks);
 }
 
-/** Reads only the header of `jpeg`, and rejects when that is damaged. */
+/** Rejects when `jpeg` is truncated or its header is damaged. Decodes no pixel. */
 export async function parseJpeg(jpeg: Uint8Array): Promise<PdfJpeg> {
+  const lastMarker = 0xff00 + jpeg[jpeg.lastIndexOf(0xff) + 1];
+  if (lastMarker !== END_OF_IMAGE_MARKER) {
+    throw new Error(`JPEG of byteLength=${jpeg.byteLength} has no end marker`);
+  }
   return {
     embedder: await JpegEmbedder.for(jpeg),
     colorProfile: readColorProfile(jpeg),

@@ -2,13 +2,13 @@ import PQueue from 'p-queue';
 import withTimeout from 'p-timeout';
 import { AppError } from 'src/domain/errors';
 import { runInBackground } from 'src/services/runInBackground';
-import type { DeviceAdapters } from 'src/types/device';
+import type { ServiceContext } from 'src/services/serviceContext';
 import { assertNotCancelled, type BuildControl } from './buildControl';
 import { readDataUri, replaceImagePaths } from './imageUris';
 import { renderReportHtml, type ReportHtml } from './layout/reportHtml';
 import type { ReportPartInput } from './layout/reportPartInput';
-import { parseJpeg, type PdfJpeg } from './pdfJpeg';
 import { createProxyUri, replaceProxies } from './photoProxies';
+import { listPartPhotos, readPartPhoto } from './reportImages';
 
 const BASE_TIMEOUT_MS = 45_000;
 const TIMEOUT_PER_PAGE_MS = 1000;
@@ -29,35 +29,19 @@ interface PrintedPages {
   pageCount: number;
 }
 
-export function listPhotoPaths({ issues, images }: ReportPartInput): string[] {
-  return issues
-    .flatMap(issue => issue.photos)
-    .flatMap(photo => images.photos.get(photo.id)?.path ?? []);
-}
-
-export function createPdfWriter({
-  files,
-  pdfConverter,
-}: DeviceAdapters): PdfWriter {
+export function createPdfWriter(context: ServiceContext): PdfWriter {
+  const { files, pdfConverter } = context.adapters;
   // The converter cannot run twice at once, and only one part's photos may be
   // in memory.
   const partQueue = new PQueue({ concurrency: 1 });
   const readQueue = new PQueue({ concurrency: READ_CONCURRENCY });
 
-  async function readPhoto(path: string): Promise<PdfJpeg> {
-    const jpeg = await readQueue.add(() => files.readBytes(path));
-    try {
-      return await parseJpeg(jpeg);
-    } catch (error) {
-      // `path` is a report copy, which a retry builds again.
-      await files.removePath(path);
-      throw error;
-    }
-  }
-
   async function renderProxyHtml(input: ReportPartInput): Promise<ReportHtml> {
     const urisByPath = new Map(
-      listPhotoPaths(input).map((path, index) => [path, createProxyUri(index)]),
+      listPartPhotos(input).map(({ path }, index) => [
+        path,
+        createProxyUri(index),
+      ]),
     );
     const { logo } = input.images;
     if (logo) {
@@ -95,7 +79,10 @@ export function createPdfWriter({
   ): Promise<number> {
     assertNotCancelled(control);
     const printing = printPages(input);
-    const photoReads = listPhotoPaths(input).map(readPhoto);
+    const { photoSize } = input.content.options;
+    const photoReads = listPartPhotos(input).map(photo =>
+      readQueue.add(() => readPartPhoto(context, photo, photoSize)),
+    );
     // A failed read must not free partQueue while the converter is running.
     await Promise.allSettled([printing, ...photoReads]);
     const { pdf, pageCount } = await printing;

@@ -15,7 +15,7 @@ import { encodeLL as encodePng } from '@cantoo/pdf-lib/upng';
 import { embedJpeg, type PdfJpeg } from './pdfJpeg';
 
 // A PDF keeps an image's size in pixels, so the width identifies the photo.
-// Every other image of a report (the logo, an emoji) is narrower than this.
+// The other images are narrower: emoji, and a logo of at most 600 px.
 const FIRST_PROXY_WIDTH = 1000;
 const PROXY_HEIGHT = 2;
 

@@ -1,3 +1,5 @@
+import { delay } from 'es-toolkit';
+import { addPhoto } from 'dev/sampleData/builders';
 import { convertHtmlWithoutBrowser } from 'test/fakes/fakePdfConverter';
 import { createReportContext } from 'test/support/reportSupport';
 import { waitUntil } from 'test/support/waitUntil';
@@ -39,6 +41,34 @@ it('runs one conversion at a time', async () => {
   await Promise.all([buildReport(), buildReport()]);
 
   expect(events).toEqual(['start', 'end', 'start', 'end']);
+});
+
+it('lets the conversion end before failing on an unreadable photo', async () => {
+  const context = createContext();
+  await addPhoto(context, context.addIssue().id);
+  jest
+    .spyOn(context.adapters.files, 'readBytes')
+    .mockRejectedValue(new Error('EIO'));
+  const events: string[] = [];
+  context.convertHtml.mockImplementation(async (...args) => {
+    await delay(300);
+    events.push('converted');
+    return convertHtmlWithoutBrowser(...args);
+  });
+
+  await context.buildReport().catch(() => events.push('failed'));
+
+  expect(events).toEqual(['converted', 'failed']);
+});
+
+it('names a full disk as the cause when the PDF cannot be written', async () => {
+  const { controls, convertHtml, buildReport } = createContext();
+  convertHtml.mockImplementation((...args) => {
+    controls.setState({ isDiskFull: true });
+    return convertHtmlWithoutBrowser(...args);
+  });
+
+  await expect(buildReport()).rejects.toMatchObject({ code: 'storage_full' });
 });
 
 it('rejects a PDF that lacks pages', async () => {

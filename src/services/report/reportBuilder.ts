@@ -26,7 +26,7 @@ export function createReportBuilder(
   cache: ReportCache,
 ): ReportBuilder {
   const { files, clock } = context.adapters;
-  const pdfWriter = createPdfWriter(context.adapters);
+  const pdfWriter = createPdfWriter(context);
 
   async function buildReport(
     id: string,
