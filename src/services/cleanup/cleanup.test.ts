@@ -235,6 +235,7 @@ describe('unreferenced files', () => {
 describe('temporary files', () => {
   it.each([
     [`cache/${ID}.JPEG`, 2, false],
+    [`cache/PDF_${ID}42.pdf`, 2, false],
     ['documents/staging/incomplete', 2, false],
     [`cache/${ID}.jpg`, 0, true],
     [`cache/picker/${ID}.jpg`, 2, true],

@@ -39,6 +39,11 @@ function isResizedImage({ name, isDirectory }: FileInfo): boolean {
   return !isDirectory && isUuid(match?.[1]);
 }
 
+// Android's PDF converter leaves its file there when it fails.
+function isConverterOutput({ name }: FileInfo): boolean {
+  return /^PDF_.+\.pdf$/.test(name);
+}
+
 /** Removes what a crash left between writing a file and moving it in. */
 async function removeTemporaryFiles({
   files,
@@ -48,7 +53,10 @@ async function removeTemporaryFiles({
   const cacheFiles = await files.listDirectory(files.cacheDirectory);
   const stagedFiles = await files.listDirectory(getStagingDirectory(files));
   const pickerFiles = await imagePicker.listTemporaryFiles();
-  for (const file of [...cacheFiles.filter(isResizedImage), ...stagedFiles]) {
+  const outputFiles = cacheFiles.filter(
+    file => isResizedImage(file) || isConverterOutput(file),
+  );
+  for (const file of [...outputFiles, ...stagedFiles]) {
     const isPickerFile = pickerFiles.some(({ path }) => path === file.path);
     if (!isPickerFile && clock.now() - file.modifiedAt > DAY_MS) {
       await files.removePath(file.path);
