@@ -30,9 +30,14 @@ export interface Cell {
 
 export const RULE: Block = { html: '<div class="rule"></div>', height: 1 };
 
-function createElementBlock(element: HtmlElement, height: number): Block {
+export function createElementBlock(
+  element: HtmlElement,
+  height: number,
+): Block {
   const { tag, className, style, content } = element;
-  const html = `<${tag} class="${className}" style="${style}">${content}</${tag}>`;
+  const classAttribute = className && ` class="${className}"`;
+  const styleAttribute = style && ` style="${style}"`;
+  const html = `<${tag}${classAttribute}${styleAttribute}>${content}</${tag}>`;
   return { html, height, element };
 }
 
@@ -59,7 +64,7 @@ export function createText(
   const lines = wrapText(text, styleName, width);
   const className = tone ? `${styleName} ${tone}` : styleName;
   return createElementBlock(
-    { tag: 'p', className, style: '', content: lines.join('') },
+    { tag: 'p', className, style: '', content: lines.join('').trimEnd() },
     lines.length * TEXT_STYLES[styleName].lineHeight,
   );
 }
@@ -74,6 +79,13 @@ export function padBlock(block: Block, top: number, bottom: number): Block {
   return {
     ...addStyle(block, 'padding', `${top}px 0 ${bottom}px`),
     height: top + block.height + bottom,
+  };
+}
+
+export function addRuleBelow(block: Block): Block {
+  return {
+    ...addStyle(block, 'border-bottom', 'var(--rule)'),
+    height: block.height + RULE.height,
   };
 }
 

@@ -1,7 +1,12 @@
 import { formatDate } from 'src/domain/dates';
 import { FILTER_LABELS } from 'src/domain/labels';
 import type { ReportIssue } from 'src/types/report';
-import { createText, stackBlocks, type Block } from './blocks';
+import {
+  createElementBlock,
+  createText,
+  stackBlocks,
+  type Block,
+} from './blocks';
 import type { Section } from './paginate';
 import { STATUS_STYLES, type StatusStyle } from './statusStyles';
 import { createTableSection, type Column } from './table';
@@ -13,10 +18,15 @@ interface IndexRow {
 }
 
 function createStatusLine({ label, tone, iconHtml }: StatusStyle): Block {
-  return {
-    html: `<p class="status cell ${tone}">${iconHtml}${label}</p>`,
-    height: TEXT_STYLES.cell.lineHeight,
-  };
+  return createElementBlock(
+    {
+      tag: 'p',
+      className: `status cell ${tone}`,
+      style: '',
+      content: iconHtml + label,
+    },
+    TEXT_STYLES.cell.lineHeight,
+  );
 }
 
 function createDueCell({ issue }: IndexRow, width: number): Block {

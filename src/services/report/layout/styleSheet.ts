@@ -7,6 +7,7 @@ const BASE_RULES = `
 @page { margin: 0; }
 * { box-sizing: border-box; margin: 0; }
 html {
+  --rule: 1px solid ${COLORS.divider};
   color: ${COLORS.foreground};
   font-family: Poppins, sans-serif;
   text-rendering: geometricPrecision;
@@ -27,7 +28,7 @@ footer { position: absolute; bottom: 0; }
 .top { align-items: flex-start; }
 .middle { align-items: center; }
 .bottom { align-items: flex-end; }
-.rule { border-top: 1px solid ${COLORS.divider}; }
+.rule { border-top: var(--rule); }
 .brand { display: flex; align-items: center; }
 .brand img { flex: none; object-fit: contain; }
 .tile { padding-left: 18px; border-radius: 16px; }

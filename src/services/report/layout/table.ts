@@ -1,9 +1,9 @@
 import {
+  addRuleBelow,
   createRow,
   createSpacer,
   createText,
   padBlock,
-  RULE,
   stackBlocks,
   type Block,
 } from './blocks';
@@ -44,7 +44,7 @@ export function createTableSection<Row>(
       return { width, isRightAligned, block: createCell(column, width) };
     });
     const row = createRow(cells, COLUMN_GAP);
-    return stackBlocks([padBlock(row, ROW_PADDING, ROW_PADDING), RULE]);
+    return addRuleBelow(padBlock(row, ROW_PADDING, ROW_PADDING));
   }
 
   function createHeader(text: string): Block {
