@@ -112,7 +112,7 @@ export function PhotoMarkup({
           </View>
         )}
         {errorMessage !== undefined && (
-          <View style={styles.banner}>
+          <View style={[styles.banner, styles.error]}>
             <Banner
               tone="error"
               message={errorMessage}
@@ -136,11 +136,11 @@ const styles = StyleSheet.create({
   viewer: { flex: 1 },
   banner: {
     position: 'absolute',
-    bottom: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: SIZES.maxColumnWidth,
     padding: GUTTER,
   },
   notice: { top: 0, pointerEvents: 'none' },
+  error: { bottom: 0 },
 });
