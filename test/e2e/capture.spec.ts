@@ -2,7 +2,7 @@ import { addAssignee, addProject } from 'dev/sampleData/builders';
 import { listAllIssues, listPhotos } from 'src/store/queries';
 import { waitUntil } from 'test/support/waitUntil';
 import { expect, test } from './support/fixtures';
-import { dragOnPhoto } from './support/markup';
+import { circleDefect } from './support/markup';
 import type { PreviewApp } from './support/previewApp';
 
 /** The shutter and "Use photo". */
@@ -16,11 +16,6 @@ function readIssues(app: PreviewApp) {
       ({ markup }) => markup.length,
     ),
   }));
-}
-
-async function circleDefect(app: PreviewApp) {
-  await dragOnPhoto(app, [0.3, 0.2], [0.7, 0.8]);
-  await app.pressButton('Save');
 }
 
 async function snapFirstIssue(app: PreviewApp) {

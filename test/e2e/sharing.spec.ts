@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { createTestAccount } from 'dev/accounts/testAccounts';
-import { addIssue, addPhoto, addProject } from 'dev/sampleData/builders';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
-import type { ServiceContext } from 'src/services/serviceContext';
 import {
   closeClients,
   createSignedInClient,
 } from 'test/firebase/support/testClients';
 import { expect, test } from './support/fixtures';
+import { addIssueWithPhoto } from './support/markup';
 import type { PreviewApp } from './support/previewApp';
 import {
   acceptInvitation,
@@ -23,10 +22,6 @@ import { signIn } from './support/signIn';
 setLogLevel('silent');
 
 test.afterEach(closeClients);
-
-function addIssueWithPhoto(context: ServiceContext) {
-  return addPhoto(context, addIssue(context, addProject(context).id).id);
-}
 
 function readOriginal(app: PreviewApp, photoId: string) {
   const workspace = app.loadContext().stores.workspaces.getActive();

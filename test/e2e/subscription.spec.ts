@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
-import { TEST_PASSWORD } from 'dev/accounts/testAccounts';
+import { createUniqueEmail, TEST_PASSWORD } from 'dev/accounts/testAccounts';
 import { addIssue, addProject } from 'dev/sampleData/builders';
 import { listIssues, listOwnedGroups, listPhotos } from 'src/store/queries';
 import { expect, test } from './support/fixtures';
@@ -35,7 +34,7 @@ test('subscribing at the issue limit continues to the camera', async ({
   await app.pressButton('Snap issue');
   await app.pressButton('Subscribe for £39.99 a year');
   await enterCredentials(app, {
-    email: `${randomUUID()}@example.com`,
+    email: createUniqueEmail(),
     password: TEST_PASSWORD,
   });
   await app.pressButton('Create account');

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { createUniqueEmail, TEST_PASSWORD } from 'dev/accounts/testAccounts';
 import { expect, test } from './support/fixtures';
-import { dragOnPhoto } from './support/markup';
+import { circleDefect } from './support/markup';
 import { TABLET_VIEWPORT, type PreviewApp } from './support/previewApp';
 import { readPdfPages } from './support/readPdfPages';
 import { drawSignature, waitForShareRequest } from './support/reportActions';
@@ -34,14 +34,15 @@ async function createProject(app: PreviewApp) {
 
 /** Marks the open photo and fills in the form, without saving the issue. */
 async function describeSnag(app: PreviewApp, issueNumber: number) {
-  await dragOnPhoto(app, [0.3, 0.2], [0.7, 0.8]);
-  await app.pressButton('Save');
+  await circleDefect(app);
   await app.getField('Title').fill(`Defect ${issueNumber}.`);
-  const newContractor = CONTRACTORS[(issueNumber - 1) / ISSUES_PER_CONTRACTOR];
-  if (newContractor) {
+  const issueIndex = issueNumber - 1;
+  const isFirstOfContractor = issueIndex % ISSUES_PER_CONTRACTOR === 0;
+  if (isFirstOfContractor) {
+    const contractor = CONTRACTORS[issueIndex / ISSUES_PER_CONTRACTOR];
     await app.pressButton(/^Assignee,/);
     await app.pressButton('New assignee');
-    await app.getField('Name').fill(newContractor);
+    await app.getField('Name').fill(contractor);
     await app.pressButton('Add assignee');
   }
 }
@@ -88,10 +89,7 @@ test('a new user takes a job from first launch to the close-out report', async (
       .waitFor({ timeout: 120_000 });
     for (const [index, name] of CONTRACTORS.entries()) {
       await phone.pressButton(`Share with ${name}`);
-      const listRequests = async () =>
-        (await phone.getControls()).shareRequests;
-      await expect.poll(listRequests).toHaveLength(index + 1);
-      const { paths } = (await listRequests())[index];
+      const { paths } = await waitForShareRequest(phone, index);
       expect(await countDefects(paths[0])).toBe(ISSUES_PER_CONTRACTOR);
     }
   });

@@ -6,6 +6,7 @@ import { getFakePurchasePath } from 'dev/standIns/fakePurchase';
 import { createAccountGateway } from 'src/adapters/firebase/accountGateway';
 import { deleteAccountData } from '../../functions/src/account/deleteAccountData';
 import { deleteAccount } from '../../functions/src/account/endpoints';
+import { readStoredDocument } from './support/actorClients';
 import {
   closeClients,
   createSignedInClient,
@@ -14,10 +15,6 @@ import {
 
 afterEach(closeClients);
 afterEach(() => jest.restoreAllMocks());
-
-async function readDocument(path: string) {
-  return (await adminFirestore.doc(path).get()).data();
-}
 
 async function hasUser({ userId }: TestAccount) {
   const { users } = await adminAuth.getUsers([{ uid: userId }]);
@@ -69,38 +66,40 @@ describe('after the app deletes an account', () => {
   it('has no entitlement or purchase', async () => {
     const { userId } = seeded.user;
 
-    expect(await readDocument(`entitlements/${userId}`)).toBeUndefined();
-    expect(await readDocument(getFakePurchasePath(userId))).toBeUndefined();
+    expect(await readStoredDocument(`entitlements/${userId}`)).toBeUndefined();
+    expect(
+      await readStoredDocument(getFakePurchasePath(userId)),
+    ).toBeUndefined();
   });
 
   it('has only a nameless stub of its group', async () => {
     const { group, issue } = seeded.ownPaths;
 
-    expect(await readDocument(group)).toMatchObject({
+    expect(await readStoredDocument(group)).toMatchObject({
       name: '',
       deleted: true,
     });
-    expect(await readDocument(issue)).toBeUndefined();
+    expect(await readStoredDocument(issue)).toBeUndefined();
   });
 
   it('has revoked the members of its group', async () => {
-    expect(await readDocument(seeded.ownPaths.membership)).toMatchObject({
+    expect(await readStoredDocument(seeded.ownPaths.membership)).toMatchObject({
       status: 'revoked',
     });
   });
 
   it("has left other people's groups", async () => {
     expect(
-      await readDocument(seeded.colleaguePaths.membership),
+      await readStoredDocument(seeded.colleaguePaths.membership),
     ).toBeUndefined();
   });
 
   it("has not changed other people's data", async () => {
     const { colleague, colleaguePaths } = seeded;
 
-    expect(await readDocument(colleaguePaths.issue)).toBeDefined();
+    expect(await readStoredDocument(colleaguePaths.issue)).toBeDefined();
     expect(
-      await readDocument(`entitlements/${colleague.userId}`),
+      await readStoredDocument(`entitlements/${colleague.userId}`),
     ).toMatchObject({ premium: true });
   });
 });
@@ -131,7 +130,7 @@ it('completes a deletion that failed after marking the group as deleted', async 
 
   await createAccountGateway(await createSignedInClient(user)).deleteAccount();
 
-  expect(await readDocument(ownPaths.issue)).toBeUndefined();
+  expect(await readStoredDocument(ownPaths.issue)).toBeUndefined();
 });
 
 it('accepts a repeated deletion', async () => {

@@ -1,4 +1,4 @@
-import { groupBy, isEqual } from 'es-toolkit';
+import { compact, groupBy, isEqual, omit } from 'es-toolkit';
 import { COLLECTION_NAMES, FIELD_GROUPS } from 'src/domain/fieldGroups';
 import type { Workspace } from 'src/store/workspace';
 import type { CollectionName, RecordsByCollection } from 'src/types/records';
@@ -70,6 +70,29 @@ export function createEditLog() {
       );
   }
 
+  /** `fieldEdits` holds every edit of one field group of one record. */
+  function findViolation(fieldEdits: Edit[], visibleRecords: AnyRecord[]) {
+    const { id } = fieldEdits[0].record;
+    const { fields } = fieldEdits[0];
+    const record = visibleRecords.find(visible => visible.id === id);
+    if (isDeleted(id)) {
+      return record ? `id=${id} was deleted but is visible` : null;
+    }
+    if (!record) {
+      return `id=${id} was lost`;
+    }
+    const value = readValue(record, fields);
+    const permittedValues = listPermittedValues(fieldEdits);
+    if (permittedValues.some(permitted => isEqual(permitted, value))) {
+      return null;
+    }
+    const valueJson = JSON.stringify(value);
+    const editsJson = JSON.stringify(
+      fieldEdits.map(edit => omit(edit, ['record', 'fields'])),
+    );
+    return `fields=${fields} ended as ${valueJson} after ${editsJson}`;
+  }
+
   return {
     recordEdits(
       workspace: Workspace,
@@ -114,34 +137,11 @@ export function createEditLog() {
         edits,
         ({ record, fields }) => `${record.id} ${fields}`,
       );
-      return Object.values(editsByField).flatMap(fieldEdits => {
-        const [
-          {
-            record: { id },
-            fields,
-          },
-        ] = fieldEdits;
-        const record = visibleRecords.find(visible => visible.id === id);
-        if (isDeleted(id)) {
-          return record ? `id=${id} was deleted but is visible` : [];
-        }
-        if (!record) {
-          return `id=${id} was lost`;
-        }
-        const value = readValue(record, fields);
-        return listPermittedValues(fieldEdits).some(permitted =>
-          isEqual(permitted, value),
-        )
-          ? []
-          : `fields=${fields} ended as ${JSON.stringify(
-              value,
-            )} after ${JSON.stringify(fieldEdits, [
-              'previousValue',
-              'value',
-              'time',
-              'clockErrorMs',
-            ])}`;
-      });
+      return compact(
+        Object.values(editsByField).map(fieldEdits =>
+          findViolation(fieldEdits, visibleRecords),
+        ),
+      );
     },
   };
 }

@@ -24,7 +24,7 @@ import {
 
 const STEP_COUNT = 100;
 const FAULT_RATE = 0.02;
-const SETTLING_TIME_MS = 10 * REQUEST_TIMEOUT_MS;
+const CONVERGENCE_TIME_MS = 10 * REQUEST_TIMEOUT_MS;
 
 export function listVisibleRecords({ workspace }: SyncDevice): AnyRecord[] {
   const records = listGroups(workspace).flatMap(group => {
@@ -48,8 +48,8 @@ function getClockError({ controls, workspace }: SyncDevice) {
 
 /**
  * Runs an owner's two devices and an editor's device through random steps, then
- * lets them settle with no fault and no manual sync. The caller installs Jest's
- * fake timers and seeds Math.random.
+ * lets them converge with no fault and no manual sync. The caller installs
+ * Jest's fake timers and seeds Math.random.
  */
 export async function runSimulation() {
   const server = createFakeSyncServer();
@@ -93,8 +93,8 @@ export async function runSimulation() {
     );
   }
 
-  async function passRetentionPeriod() {
-    await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  async function purgeAfterRetentionPeriod() {
+    await jest.advanceTimersByTimeAsync(CONVERGENCE_TIME_MS);
     jest.setSystemTime(Date.now() + TOMBSTONE_RETENTION_MS + DAY_MS);
     await server.purgeTombstones();
   }
@@ -108,7 +108,7 @@ export async function runSimulation() {
     } else if (drawBoolean(0.03)) {
       server.setPremium(device.workspace.id, drawBoolean(0.7));
     } else if (drawBoolean(0.01)) {
-      await passRetentionPeriod();
+      await purgeAfterRetentionPeriod();
     } else {
       editOnDevice(device, makeRandomEdit);
     }
@@ -118,9 +118,9 @@ export async function runSimulation() {
   }
 
   editOnDevice(devices[0], addProject);
-  await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  await jest.advanceTimersByTimeAsync(CONVERGENCE_TIME_MS);
   server.setMembership(listGroups(devices[0].workspace)[0].id, 'editor');
-  await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  await jest.advanceTimersByTimeAsync(CONVERGENCE_TIME_MS);
 
   faultRate = FAULT_RATE;
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
@@ -132,10 +132,10 @@ export async function runSimulation() {
     server.setPremium(device.workspace.id, true);
     device.setOnline(true);
   }
-  await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  await jest.advanceTimersByTimeAsync(CONVERGENCE_TIME_MS);
   // A device that signs in now holds exactly what the server has.
   const newDevices = devices.map(device => addDevice(device.workspace.id));
-  await jest.advanceTimersByTimeAsync(SETTLING_TIME_MS);
+  await jest.advanceTimersByTimeAsync(CONVERGENCE_TIME_MS);
   [...devices, ...newDevices].forEach(device => device.stop());
   return { devices, newDevices, editLog };
 }

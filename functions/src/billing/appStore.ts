@@ -86,7 +86,7 @@ async function requestStatuses(
   return { environment: 'Production', response: production };
 }
 
-/** The signatures go unchecked, because the API's TLS reply is the proof. */
+/** The JWS signatures are not verified, because TLS authenticates the API. */
 function toSubscription(
   { status, signedTransactionInfo, signedRenewalInfo }: LastTransaction,
   expectedEnvironment: string,

@@ -66,7 +66,7 @@ export function handleAccept(
   });
 }
 
-/** Leaves alone an invitation that the user accepted on another device. */
+/** Does not revoke an invitation that the user accepted on another device. */
 export function handleDecline(
   { groupId }: GroupInput,
   { userId }: Account,

@@ -41,7 +41,7 @@ export function getIssueCounterPath(projectId: string): string {
 
 /**
  * An empty document that replaces a purged tombstone. It stops a device that
- * never learnt that its record had synced from creating the record again.
+ * missed the acknowledgement of its change from creating the record again.
  */
 export function getPurgeMarkerPath(id: string): string {
   return `purgeMarkers/${id}`;

@@ -47,6 +47,14 @@ function waitForJob<Result>(
   });
 }
 
+/** For a statusCode of 400 or more, the library's error carries the response. */
+function recoverUploadResult(error: { result?: UploadResultT }): UploadResultT {
+  if (!error.result) {
+    throw error;
+  }
+  return error.result;
+}
+
 export function createMediaStore(client: FirebaseClient): MediaStore {
   function getUrl(remoteKey: string): string {
     return `${client.getFunctionUrl('media')}/${encodeURIComponent(remoteKey)}`;
@@ -98,9 +106,7 @@ export function createMediaStore(client: FirebaseClient): MediaStore {
         ],
       });
       const result = await waitForJob(job, stopUpload).catch(
-        // For a statusCode of 400 or more, the error carries the response.
-        (error: { result?: UploadResultT }) =>
-          error.result ?? Promise.reject(error),
+        recoverUploadResult,
       );
       assertStatusCode(result, 204);
       return remoteKey;

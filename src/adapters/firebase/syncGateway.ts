@@ -31,7 +31,7 @@ function toSyncError({ code, message }: FirestoreError): Error {
   );
 }
 
-function throwSyncError(error: FirestoreError): never {
+function rethrowSyncError(error: FirestoreError): never {
   throw toSyncError(error);
 }
 
@@ -73,14 +73,14 @@ export function createSyncGateway(client: FirebaseClient): SyncGateway {
 
   async function fetchDocument<T>(path: string): Promise<T | undefined> {
     const reference = doc(client.getFirestore(), path);
-    const snapshot = await getDocFromServer(reference).catch(throwSyncError);
+    const snapshot = await getDocFromServer(reference).catch(rethrowSyncError);
     return snapshot.data() as T | undefined;
   }
 
   async function fetchDocuments<T>(documentQuery: Query): Promise<T[]> {
     // Offline, getDocs would succeed with no documents, which resembles removal.
     const snapshot = await getDocsFromServer(documentQuery).catch(
-      throwSyncError,
+      rethrowSyncError,
     );
     // The SDK overlays a timed-out write that it is still trying to send.
     if (snapshot.metadata.hasPendingWrites) {
@@ -93,7 +93,9 @@ export function createSyncGateway(client: FirebaseClient): SyncGateway {
   }
 
   function writeDocument(path: string, data: object): Promise<void> {
-    return setDoc(doc(client.getFirestore(), path), data).catch(throwSyncError);
+    return setDoc(doc(client.getFirestore(), path), data).catch(
+      rethrowSyncError,
+    );
   }
 
   function watchDocument<T>(

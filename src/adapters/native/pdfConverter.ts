@@ -12,6 +12,7 @@ const PAGE_SIZES: Record<PaperSize, Size> = {
 };
 
 async function writePdf(html: string, paperSize: PaperSize): Promise<PdfFile> {
+  // Not passed inline, because the library's PDFOptions type omits forceReset.
   const options = {
     html,
     ...PAGE_SIZES[paperSize],

@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { addIssue, addPhoto, addProject } from 'dev/sampleData/builders';
 import { interpolatePoint } from 'src/domain/markup/geometry';
+import type { ServiceContext } from 'src/services/serviceContext';
 import type { Point } from 'src/types/markup';
 import type { PreviewApp } from './previewApp';
 
@@ -9,10 +10,13 @@ const MOVE_STEP_COUNT = 6;
 /** A position as fractions of the photo's width and height. */
 export type PhotoCoordinates = [x: number, y: number];
 
+export function addIssueWithPhoto(context: ServiceContext) {
+  return addPhoto(context, addIssue(context, addProject(context).id).id);
+}
+
 /** Stores one issue with one unmarked photo. */
 export function seedPhoto(app: PreviewApp) {
-  const context = app.loadContext();
-  return addPhoto(context, addIssue(context, addProject(context).id).id);
+  return addIssueWithPhoto(app.loadContext());
 }
 
 /** Launches the app and opens the photo of `seedPhoto` in markup. */
@@ -49,6 +53,12 @@ export async function dragOnPhoto(
   await mouse.up();
 }
 
+/** Draws one circle on the markup screen and saves the markup. */
+export async function circleDefect(app: PreviewApp) {
+  await dragOnPhoto(app, [0.3, 0.2], [0.7, 0.8]);
+  await app.pressButton('Save');
+}
+
 /**
  * Zooms to 3× about the photo's centre with real touch events. Like a hand,
  * the first finger moves before the second lands, and again after it lifts.
@@ -76,17 +86,19 @@ export async function pinchPhoto(app: PreviewApp) {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 
-  await sendTouches('touchStart', [landing]);
-  await sendTouches('touchMove', [firstStart]);
-  await sendTouches('touchStart', [firstStart, secondStart]);
+  await sendTouches('touchStart', { 0: landing });
+  await sendTouches('touchMove', { 0: firstStart });
+  await sendTouches('touchStart', { 0: firstStart, 1: secondStart });
   for (const step of range(1, MOVE_STEP_COUNT + 1)) {
-    await sendTouches('touchMove', [
-      interpolatePoint(firstStart, firstEnd, step / MOVE_STEP_COUNT),
-      interpolatePoint(secondStart, secondEnd, step / MOVE_STEP_COUNT),
-    ]);
+    await sendTouches('touchMove', {
+      0: interpolatePoint(firstStart, firstEnd, step / MOVE_STEP_COUNT),
+      1: interpolatePoint(secondStart, secondEnd, step / MOVE_STEP_COUNT),
+    });
   }
   await sendTouches('touchEnd', { 1: secondEnd });
-  await sendTouches('touchMove', [interpolatePoint(firstEnd, lifting, 0.5)]);
-  await sendTouches('touchMove', [lifting]);
-  await sendTouches('touchEnd', []);
+  await sendTouches('touchMove', {
+    0: interpolatePoint(firstEnd, lifting, 0.5),
+  });
+  await sendTouches('touchMove', { 0: lifting });
+  await sendTouches('touchEnd', {});
 }

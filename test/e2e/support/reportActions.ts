@@ -22,11 +22,13 @@ export async function readPreviewPage(app: PreviewApp, pageNumber: number) {
   return Buffer.from(dataUri.split(',')[1], 'base64');
 }
 
-/** Waits for the share sheet to open, and returns what it received. */
-export async function waitForShareRequest(app: PreviewApp) {
+/** Waits for the share request at `requestIndex`, which must be the latest. */
+export async function waitForShareRequest(app: PreviewApp, requestIndex = 0) {
   const listRequests = async () => (await app.getControls()).shareRequests;
-  await expect.poll(listRequests, { timeout: 60_000 }).toHaveLength(1);
-  return (await listRequests())[0];
+  await expect
+    .poll(listRequests, { timeout: 60_000 })
+    .toHaveLength(requestIndex + 1);
+  return (await listRequests())[requestIndex];
 }
 
 /** Draws a row of loops on the open signature pad. */

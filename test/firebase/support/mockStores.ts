@@ -75,8 +75,9 @@ export async function startMockStores() {
   app.get('/:environment/inApps/v1/subscriptions/:id', (request, response) => {
     const { environment, id } = request.params;
     const subscription = subscriptions.get(id);
-    const isOpen = conditions.isAppReleased || environment === 'Sandbox';
-    if (!isOpen || !hasAppStoreToken(request)) {
+    const isEnvironmentEnabled =
+      conditions.isAppReleased || environment === 'Sandbox';
+    if (!isEnvironmentEnabled || !hasAppStoreToken(request)) {
       response.sendStatus(401);
     } else if (subscription?.environment === environment) {
       response.json(createAppStoreReply(subscription));

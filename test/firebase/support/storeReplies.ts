@@ -7,13 +7,13 @@ export const NEXT_YEAR = dayjs().add(1, 'year').valueOf();
 
 /** Each store's name for a state: App Store `status`, Play `subscriptionState`. */
 const STATES = {
-  active: [1, 'ACTIVE'],
-  cancelled: [1, 'CANCELED'],
-  expired: [2, 'EXPIRED'],
-  billing_retry: [3, 'ON_HOLD'],
-  grace: [4, 'IN_GRACE_PERIOD'],
-  refunded: [5, 'EXPIRED'],
-  pending: [undefined, 'PENDING'],
+  active: { appStoreStatus: 1, playState: 'ACTIVE' },
+  cancelled: { appStoreStatus: 1, playState: 'CANCELED' },
+  expired: { appStoreStatus: 2, playState: 'EXPIRED' },
+  billing_retry: { appStoreStatus: 3, playState: 'ON_HOLD' },
+  grace: { appStoreStatus: 4, playState: 'IN_GRACE_PERIOD' },
+  refunded: { appStoreStatus: 5, playState: 'EXPIRED' },
+  pending: { appStoreStatus: undefined, playState: 'PENDING' },
 } as const;
 
 export interface MockSubscription {
@@ -51,7 +51,7 @@ function createLastTransaction(subscription: MockSubscription) {
   };
   return {
     originalTransactionId: storeToken,
-    status: STATES[state][0],
+    status: STATES[state].appStoreStatus,
     signedTransactionInfo: encodeJws({
       originalTransactionId: storeToken,
       bundleId: subscription.appId,
@@ -87,7 +87,7 @@ export function createPlayReply(subscription: MockSubscription) {
   const { state, accountToken, expiresAt, expiredPurchaseToken } = subscription;
   return {
     kind: 'androidpublisher#subscriptionPurchaseV2',
-    subscriptionState: `SUBSCRIPTION_STATE_${STATES[state][1]}`,
+    subscriptionState: `SUBSCRIPTION_STATE_${STATES[state].playState}`,
     acknowledgementState: subscription.isAcknowledged
       ? 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED'
       : 'ACKNOWLEDGEMENT_STATE_PENDING',
