@@ -5,7 +5,7 @@ it.each([
   ['+44 (0)1632 960001', 'tel:+441632960001'],
   ['(202) 555-0142 ext. 12', 'tel:2025550142'],
   ['Office: 01632 960001 / 07700 900123', 'tel:01632960001'],
-])('dials %j as %s', (phone, expectedUrl) => {
+])('converts %j to %s', (phone, expectedUrl) => {
   expect(getPhoneUrl(phone)).toBe(expectedUrl);
 });
 

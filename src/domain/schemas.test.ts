@@ -13,7 +13,7 @@ it.each([
     { description: 'Fill.\n\nSand.' },
   ],
   [{ dueDate: '2028-02-29' }, { dueDate: '2028-02-29' }],
-])('cleans the issue fields %j', (changes, expected) => {
+])('normalises the issue fields %j', (changes, expected) => {
   expect(parseChanges(issueSchema, changes)).toEqual(expected);
 });
 

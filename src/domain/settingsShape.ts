@@ -4,7 +4,7 @@ import { isOptionalText, MARKUP_COLORS, MARKUP_TOOLS } from './entryShape';
 const LOCAL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 const LOGO_URI_PATTERN = /^settings\/[\w-]+\.png$/;
 
-/** Checks stored or restored settings, including that `logoUri` is confined. */
+/** Checks stored or restored settings. `logoUri` must be inside `settings/`. */
 export function isSettings(settings: Settings): boolean {
   return (
     LOCAL_TIME_PATTERN.test(settings.reminderTime) &&

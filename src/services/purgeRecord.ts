@@ -72,11 +72,12 @@ export async function purgeRecord(
   const retainedPhotos = Object.values(drafts.getState()).flatMap(
     draft => draft.photos,
   );
-  for (const { id } of differenceBy(
+  const unreferencedPhotos = differenceBy(
     purgedPhotos,
     retainedPhotos,
     photo => photo.id,
-  )) {
+  );
+  for (const { id } of unreferencedPhotos) {
     await photos.removePhotoFiles(workspace, id);
   }
   for (const { id } of purgedReports) {

@@ -43,6 +43,13 @@ export interface Workspace {
   memberships: StoredMap<Membership>;
 }
 
+export function toServerTime(
+  { metadata }: Workspace,
+  deviceTime: Timestamp,
+): Timestamp {
+  return deviceTime + metadata.getState().serverClockOffset;
+}
+
 export function loadWorkspace(
   adapters: Pick<DeviceAdapters, 'openStorage' | 'files'>,
   id: string,

@@ -61,7 +61,7 @@ describe('moving', () => {
     );
   });
 
-  it('ignores the slip of a tap', () => {
+  it('ignores a movement within the tap slop', () => {
     expect(dragMark(CIRCLE, BODY_HIT, [300, 300], [302, 301])).toEqual(CIRCLE);
   });
 });

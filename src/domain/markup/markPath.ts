@@ -23,7 +23,7 @@ function formatPoint(x: number, y: number): string {
 
 /**
  * Rounds each vertex with a quadratic curve. A curve extends to the middle of
- * a short segment, and `maxRadius` along a long one, so that a corner stays put.
+ * a short segment, and `maxRadius` along a long one, to preserve corners.
  */
 function buildPenPath(points: Point[], maxRadius: number): string {
   'worklet';

@@ -12,6 +12,7 @@ export interface ChangePayload {
 }
 
 function countUtf8Bytes(text: string): number {
+  // encodeURI writes each byte either as one character or as one `%XX` escape.
   return encodeURI(text).replace(/%../g, '_').length;
 }
 
@@ -21,10 +22,8 @@ export function encodeChangePayload(
 ): ChangePayload {
   const items: string[] = [];
   let byteCount = '[]'.length;
-  for (const { collection, record, editedAt, hasSynced } of records.slice(
-    0,
-    MAX_CHANGE_RECORD_COUNT,
-  )) {
+  const candidates = records.slice(0, MAX_CHANGE_RECORD_COUNT);
+  for (const { collection, record, editedAt, hasSynced } of candidates) {
     const item = JSON.stringify({
       collection,
       record: pickSyncedFields(collection, record),

@@ -1,11 +1,12 @@
 import { formatDayAndTime, toLocalDate } from 'src/domain/dates';
+import { MINUTE_MS } from 'src/domain/durations';
 import { formatCount, formatNumber, joinDetails } from 'src/domain/text';
 import type { Timestamp } from 'src/types/common';
 import type { SyncStatus } from 'src/types/sync';
 
 /** "just now", "2 minutes ago", or after an hour "today at 09:32" */
 function formatSyncTime(time: Timestamp, now: Timestamp): string {
-  const minuteCount = Math.floor((now - time) / 60_000);
+  const minuteCount = Math.floor((now - time) / MINUTE_MS);
   if (minuteCount < 1) {
     return 'just now';
   }

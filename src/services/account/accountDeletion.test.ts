@@ -12,12 +12,19 @@ import { waitUntil } from 'test/support/waitUntil';
 
 const { email, password } = TEST_CREDENTIALS;
 
-it('deletes the account on the server and signs out', async () => {
-  const { deleteAccount, gateway, stores } = await launchWithAccountGroup();
+it('deletes the account on the server', async () => {
+  const { deleteAccount, gateway } = await launchWithAccountGroup();
 
   await deleteAccount();
 
   expect(gateway.hasUser(email)).toBe(false);
+});
+
+it('signs out after the deletion', async () => {
+  const { deleteAccount, stores } = await launchWithAccountGroup();
+
+  await deleteAccount();
+
   expect(stores.session.getState()).toEqual(SIGNED_OUT_SESSION);
 });
 

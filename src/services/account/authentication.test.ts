@@ -1,4 +1,3 @@
-import { AppError } from 'src/domain/errors';
 import { isPremium } from 'src/store/createStores';
 import {
   createFakeAccountGateway,
@@ -10,9 +9,8 @@ import {
   PREMIUM_STATUS,
   signInAsPremium,
 } from 'test/support/accountContext';
+import { UNREACHABLE } from 'test/support/accountGroup';
 import { waitUntil } from 'test/support/waitUntil';
-
-const UNREACHABLE = new AppError('unreachable', 'isOnline=false', 'Offline.');
 
 afterEach(() => jest.useRealTimers());
 

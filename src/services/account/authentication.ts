@@ -78,7 +78,7 @@ export function createAuthentication(
       adapters.lifecycle.isForeground() &&
       account?.isEmailVerified === false
     ) {
-      // It fails without signal, and the next foreground repeats it.
+      // The request fails offline, and is repeated on entering the foreground.
       checkEmailVerification().catch(noop);
     }
   }

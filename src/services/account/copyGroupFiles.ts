@@ -1,10 +1,10 @@
-import { copyFileOnce } from 'src/services/backup/backupFiles';
 import {
   getDerivedDirectory,
   getOriginalPath,
   getReducedPath,
 } from 'src/services/photos/photoPaths';
 import { getSentReportDirectory } from 'src/services/report/reportPaths';
+import { copyFileOnce } from 'src/services/staging';
 import type { Workspace } from 'src/store/workspace';
 import type { FileSystem } from 'src/types/device';
 

@@ -26,13 +26,21 @@ it('activates a workspace when the account is first premium', async () => {
   expect(context.stores.workspaces.getActive().id).toBe(userId);
 });
 
-it('applies a lapse at once and keeps the workspace active', async () => {
+it('applies a lapse at once', async () => {
   const context = launchAccountService();
   const userId = await signInAsPremium(context);
 
   context.gateway.setEntitlement(userId, LAPSED_STATUS);
 
   expect(isPremium(context.stores)).toBe(false);
+});
+
+it('keeps the workspace active after a lapse', async () => {
+  const context = launchAccountService();
+  const userId = await signInAsPremium(context);
+
+  context.gateway.setEntitlement(userId, LAPSED_STATUS);
+
   expect(context.stores.workspaces.getActive().id).toBe(userId);
 });
 
@@ -40,7 +48,7 @@ it.each([
   [-MINUTE_MS, true],
   [MINUTE_MS, false],
 ])(
-  'is at %d ms from the end of the offline grace period premium=%s',
+  'at %d ms from the end of the offline grace period has premium=%s',
   async (offsetMs, expectedPremium) => {
     const context = launchAccountService();
     await signInAsPremium(context);

@@ -37,11 +37,12 @@ export function startSessionUpdates(
   }
 
   function startEntitlementListener(): void {
-    const ownerId = userId;
-    if (ownerId) {
+    const subscribedUserId = userId;
+    if (subscribedUserId) {
       unsubscribeFromEntitlement ??= gateway.subscribeToEntitlement(
-        ownerId,
-        status => tryWrite(() => cacheEntitlement(context, ownerId, status)),
+        subscribedUserId,
+        status =>
+          tryWrite(() => cacheEntitlement(context, subscribedUserId, status)),
         stopEntitlementListener,
       );
     }

@@ -4,7 +4,6 @@ import {
   getBackupDirectory,
   getBackupRootDirectory,
   getCopiesDirectory,
-  getStagingDirectory,
   isSafeId,
   parseSnapshotSequence,
 } from './backupPaths';
@@ -52,46 +51,4 @@ export async function listBackupWorkspaceIds(
   return children
     .filter(child => child.isDirectory && isSafeId(child.name))
     .map(child => child.name);
-}
-
-/**
- * Lends `task` a path outside every backup set, and removes whatever `task`
- * leaves there. Calls must not overlap.
- */
-export async function runWithStagingPath<T>(
-  files: FileSystem,
-  task: (stagingPath: string) => Promise<T>,
-): Promise<T> {
-  const stagingPath = `${getStagingDirectory(files)}/incomplete`;
-  await files.createDirectory(getStagingDirectory(files));
-  await files.removePath(stagingPath);
-  try {
-    return await task(stagingPath);
-  } finally {
-    await files.removePath(stagingPath);
-  }
-}
-
-/**
- * Copies a file so that `destinationPath` is either complete or absent. Does
- * nothing when the source is absent or the destination exists.
- */
-export async function copyFileOnce(
-  files: FileSystem,
-  sourcePath: string,
-  destinationPath: string,
-): Promise<void> {
-  if (
-    (await files.exists(destinationPath)) ||
-    !(await files.exists(sourcePath))
-  ) {
-    return;
-  }
-  await runWithStagingPath(files, async stagingPath => {
-    await files.copyFile(sourcePath, stagingPath);
-    await files.createDirectory(
-      destinationPath.slice(0, destinationPath.lastIndexOf('/')),
-    );
-    await files.moveFile(stagingPath, destinationPath);
-  });
 }

@@ -1,3 +1,4 @@
+import { getPhotoFileName } from 'src/services/photos/photoPaths';
 import type { FileSystem } from 'src/types/device';
 
 const SAFE_ID_PATTERN = /^[A-Za-z0-9][\w-]{0,199}$/;
@@ -34,17 +35,9 @@ export function getCopiesDirectory(directory: string): string {
 }
 
 export function getCopyPath(directory: string, photoId: string): string {
-  return `${getCopiesDirectory(directory)}/${photoId}.jpg`;
+  return `${getCopiesDirectory(directory)}/${getPhotoFileName(photoId)}`;
 }
 
 export function getLogoCopyPath(directory: string, logoUri: string): string {
   return `${directory}/${logoUri.split('/').pop()}`;
-}
-
-/**
- * Holds files until they are complete. It is not in the cache directory, which
- * Android may purge between two appends.
- */
-export function getStagingDirectory(files: FileSystem): string {
-  return `${files.documentDirectory}/staging`;
 }

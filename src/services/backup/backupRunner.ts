@@ -55,7 +55,7 @@ export function createBackupRunner(context: BackupContext): BackupRunner {
         'Your earlier backup is being kept until it is restored. Close the app and open it again to restore it.',
       );
     }
-    // Copying photos is slow, so it gives way to a waiting snapshot.
+    // Copying photos is slow, so it stops when another operation is queued.
     await updateBackup(
       context,
       workspace,

@@ -95,7 +95,7 @@ describe('scheduling', () => {
     expect(readBackupSet(device, 'Android 12 cloud')).toBe(expectedContent);
   });
 
-  it('catches up when premium is renewed', async () => {
+  it('writes a snapshot when premium is renewed', async () => {
     setCachedPremium(device, false);
     addIssue(device, device.project.id);
     await advanceTime(BACKUP_DEBOUNCE_MS);

@@ -1,6 +1,6 @@
 import { LOCAL_WORKSPACE_ID } from 'src/store/workspace';
 import type { BackupContext } from './backupContext';
-import { measureBackup, takeInventory } from './measureBackup';
+import { measureBackup, summarizeWorkspace } from './measureBackup';
 
 /**
  * Android's device transfer brings the workspaces but not the session, so an
@@ -26,7 +26,7 @@ export async function summarizeTransfer(
   workspaceId: string,
 ): Promise<void> {
   const workspace = stores.workspaces.openWorkspace(workspaceId);
-  const { counts, photos } = takeInventory(workspace);
+  const { counts, photos } = summarizeWorkspace(workspace);
   const measurements = await measureBackup(adapters.files, workspace, photos);
   restoreSummaries.setItem({
     ...counts,

@@ -1,8 +1,8 @@
 import { getDerivedRootDirectory } from 'src/services/photos/photoPaths';
 import type { ServiceContext } from 'src/services/serviceContext';
+import { getStagingDirectory } from 'src/services/staging';
 import { isPremium } from 'src/store/createStores';
 import { LOCAL_WORKSPACE_ID } from 'src/store/workspace';
-import { getStagingDirectory } from './backupPaths';
 
 /**
  * iOS backs up everything in the document directory that is not flagged, and a

@@ -5,13 +5,13 @@ import {
   getReducedPath,
 } from 'src/services/photos/photoPaths';
 import { getSentReportsRootDirectory } from 'src/services/report/reportPaths';
+import { copyFileOnce } from 'src/services/staging';
 import { removeSyncCursors } from 'src/services/sync/syncCursors';
 import type { Workspace } from 'src/store/workspace';
 import type { FileSystem } from 'src/types/device';
 import type { BackupContext } from './backupContext';
-import { copyFileOnce } from './backupFiles';
 import { getCopyPath } from './backupPaths';
-import { measureBackup, takeInventory } from './measureBackup';
+import { measureBackup, summarizeWorkspace } from './measureBackup';
 import type { EntryItem, SnapshotItem } from './snapshotFormat';
 import type { LoadedSnapshot } from './snapshotReader';
 
@@ -84,7 +84,7 @@ export async function importSnapshot(
     onProgress(++completedStepCount / stepCount);
   }
 
-  const { counts, photos } = takeInventory(workspace);
+  const { counts, photos } = summarizeWorkspace(workspace);
   const measurements = await measureBackup(files, workspace, photos);
   for (const { id } of measurements.copiedPhotos) {
     if (!(await files.exists(getOriginalPath(workspace, id)))) {

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import {
   getOriginalsDirectory,
+  getPhotoFileName,
   getReducedDirectory,
 } from 'src/services/photos/photoPaths';
 import {
@@ -21,12 +22,12 @@ import type { FileInfo, FileSystem } from 'src/types/device';
 import { listBackup, sumByteCounts } from './backupFiles';
 
 /** The visible content of a workspace at one moment. */
-export interface Inventory {
+export interface WorkspaceSummary {
   counts: RecordCounts;
   photos: RankedPhoto[];
 }
 
-export function takeInventory(workspace: Workspace): Inventory {
+export function summarizeWorkspace(workspace: Workspace): WorkspaceSummary {
   const groups = listGroups(workspace);
   const projects = groups.flatMap(group => listProjects(workspace, group.id));
   const photos = workspace.records.tables.photos
@@ -55,17 +56,19 @@ function countPhotoSources(
   const reducedNames = new Set(reducedCopies.map(file => file.name));
 
   function getSource({ id, isUploaded }: RankedPhoto): PhotoSource {
-    if (originalNames.has(`${id}.jpg`)) {
+    if (originalNames.has(getPhotoFileName(id))) {
       return 'original';
     }
     if (isUploaded) {
       return 'uploaded';
     }
-    return reducedNames.has(`${id}.jpg`) ? 'reduced' : 'missing';
+    return reducedNames.has(getPhotoFileName(id)) ? 'reduced' : 'missing';
   }
 
   const counts = { original: 0, uploaded: 0, reduced: 0, missing: 0 };
-  photos.forEach(photo => (counts[getSource(photo)] += 1));
+  for (const photo of photos) {
+    counts[getSource(photo)] += 1;
+  }
   return counts;
 }
 
@@ -83,7 +86,9 @@ export async function measureBackup(
   const copyNames = new Set(copies.map(file => file.name));
   const byteCount = sumByteCounts([...rootFiles, ...copies]);
   return {
-    copiedPhotos: photos.filter(({ id }) => copyNames.has(`${id}.jpg`)),
+    copiedPhotos: photos.filter(({ id }) =>
+      copyNames.has(getPhotoFileName(id)),
+    ),
     coverage: { byteCount, photoCounts: countPhotoSources(photos, [], copies) },
     coverageWithOriginals: {
       byteCount: byteCount + sumByteCounts([...originals, ...reduced]),

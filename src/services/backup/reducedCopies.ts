@@ -13,8 +13,8 @@ const COPY_OPTIONS: ResizeOptions = {
 };
 
 /**
- * More than any copy needs. None is made with less room than this, so a photo
- * at the budget's edge is not resized and discarded on every run.
+ * Exceeds the size of any copy. No copy is made with a smaller remaining budget,
+ * so a photo that does not fit is not resized and discarded on every run.
  */
 const COPY_RESERVE_BYTE_COUNT = 500_000;
 

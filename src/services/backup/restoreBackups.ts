@@ -2,10 +2,10 @@ import { sortBy } from 'es-toolkit';
 import { getDefaultSettings } from 'src/domain/defaultSettings';
 import { getChangedFields } from 'src/domain/editing';
 import { getLogoPath } from 'src/services/report/reportPaths';
+import { copyFileOnce } from 'src/services/staging';
 import type { Workspace } from 'src/store/workspace';
 import type { BackupContext } from './backupContext';
 import {
-  copyFileOnce,
   listBackup,
   listBackupWorkspaceIds,
   type BackupListing,
@@ -20,7 +20,7 @@ function isInitialized(workspace: Workspace): boolean {
 
 /**
  * Marks a workspace that has no snapshot as initialised. Resolves to false
- * while a snapshot awaits import: backup and cleanup must then leave it alone.
+ * while a snapshot awaits import: backup and cleanup must then skip it.
  */
 export async function initializeWorkspace(
   { adapters: { files, clock } }: BackupContext,

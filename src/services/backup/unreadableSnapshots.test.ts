@@ -116,7 +116,7 @@ describe('a snapshot of a newer format', () => {
     });
   });
 
-  it('stays intact when the user signs in as premium and carries on', async () => {
+  it('stays intact when the user signs in as premium and adds records', async () => {
     const device = await createNewerFormatDevice();
     const expectedContent = readBackupSet(device, 'Android 12 cloud');
     cacheAccount(device.stores, {

@@ -1,5 +1,6 @@
 import { compact, difference } from 'es-toolkit';
 import { getLogoPath } from 'src/services/report/reportPaths';
+import { copyFileOnce, runWithStagingPath } from 'src/services/staging';
 import type { Workspace } from 'src/store/workspace';
 import type { BackupInfo } from 'src/types/backup';
 import type { FileInfo, FileSystem } from 'src/types/device';
@@ -9,19 +10,13 @@ import {
   selectFittingFiles,
 } from './backupBudget';
 import type { BackupContext } from './backupContext';
-import {
-  copyFileOnce,
-  listBackup,
-  runWithStagingPath,
-  sumByteCounts,
-  type BackupListing,
-} from './backupFiles';
+import { listBackup, sumByteCounts, type BackupListing } from './backupFiles';
 import {
   getCopiesDirectory,
   getLogoCopyPath,
   getSnapshotPath,
 } from './backupPaths';
-import { measureBackup, takeInventory } from './measureBackup';
+import { measureBackup, summarizeWorkspace } from './measureBackup';
 import {
   addCopies,
   compareCopyPriority,
@@ -99,7 +94,7 @@ export async function updateBackup(
   const listing = await listBackup(files, workspace.id);
   const { directory, snapshots, rootFiles } = listing;
   const others = await listOtherBackups(context, workspace.id);
-  const { counts, photos } = takeInventory(workspace);
+  const { counts, photos } = summarizeWorkspace(workspace);
   const sequence = (snapshots[0]?.sequence ?? 0) + 1;
   const logoByteCount = sumByteCounts(rootFiles) - sumByteCounts(snapshots);
   const snapshotBudget =
@@ -124,7 +119,7 @@ export async function updateBackup(
     const ownCopies = await reconcileCopies(files, listing, photos);
     const copies = [...ownCopies, ...others.copies].sort(compareCopyPriority);
 
-    // Room is made first, but the last snapshot stays until this one is in.
+    // Space is freed first, but the previous snapshot is removed after the move.
     await trimCopies(files, copies, copyBudget);
     await removeFiles(files, [
       ...difference(others.fallbacks, fallbacks),

@@ -151,7 +151,7 @@ describe('unreferenced files', () => {
     expect(existsSync(path)).toBe(false);
   });
 
-  it('keeps a file whose record may yet follow, however old it looks', async () => {
+  it('keeps a file during the grace period, whatever its modification time', async () => {
     const device = await createFreeDevice();
     const path = writeTestFile(getOriginalPath(device.workspace, ID));
     utimesSync(path, 0, 0);

@@ -1,7 +1,7 @@
 import { validate as isUuid } from 'uuid';
 import { DAY_MS } from 'src/domain/durations';
-import { getStagingDirectory } from 'src/services/backup/backupPaths';
 import type { ServiceContext } from 'src/services/serviceContext';
+import { getStagingDirectory } from 'src/services/staging';
 import type { JsonStorage } from 'src/store/jsonStorage';
 import { createStoredValue } from 'src/store/storedValue';
 import type { Workspace } from 'src/store/workspace';

@@ -20,9 +20,10 @@ export function createDeletedPhotoRemover({
     for (const tombstone of tombstones) {
       const protectedIds = getProtectedIds(workspace);
       const treeKeys = listRecordTree(workspace.records.tables, tombstone);
-      for (const { id } of treeKeys.filter(
+      const photoKeys = treeKeys.filter(
         key => key.collection === 'photos' && !protectedIds.has(key.id),
-      )) {
+      );
+      for (const { id } of photoKeys) {
         await photos.removePhotoFiles(workspace, id);
       }
       processedIds.add(tombstone.id);

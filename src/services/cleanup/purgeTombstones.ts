@@ -3,13 +3,13 @@ import { TOMBSTONE_RETENTION_MS } from 'src/domain/limits';
 import { listRecordTree, purgeRecord } from 'src/services/purgeRecord';
 import type { ServiceContext } from 'src/services/serviceContext';
 import type { RecordKey } from 'src/store/recordStore';
-import type { Workspace } from 'src/store/workspace';
+import { toServerTime, type Workspace } from 'src/store/workspace';
 import type { Timestamp } from 'src/types/common';
 import { listFinalTombstones } from './finalTombstones';
 import { getProtectedIds } from './protectedIds';
 
 function listExpiredKeys(workspace: Workspace, now: Timestamp): RecordKey[] {
-  const serverTime = now + workspace.metadata.getState().serverClockOffset;
+  const serverTime = toServerTime(workspace, now);
   return listFinalTombstones(workspace).filter(
     ({ deletedAt }) => serverTime - deletedAt > TOMBSTONE_RETENTION_MS,
   );

@@ -9,7 +9,7 @@ import { listQuarantinedSettings } from './protectedIds';
 const FULL_BYTE_COUNT = 100e6;
 const LOW_BYTE_COUNT = 400e6;
 
-export type SpaceLevel = 'ample' | 'low' | 'full';
+export type SpaceLevel = 'sufficient' | 'low' | 'full';
 
 export interface StorageStatus {
   spaceLevel: SpaceLevel;
@@ -33,7 +33,7 @@ function getSpaceLevel(freeByteCount: number): SpaceLevel {
   if (freeByteCount < FULL_BYTE_COUNT) {
     return 'full';
   }
-  return freeByteCount < LOW_BYTE_COUNT ? 'low' : 'ample';
+  return freeByteCount < LOW_BYTE_COUNT ? 'low' : 'sufficient';
 }
 
 export function createStorageMonitor(
@@ -47,7 +47,7 @@ export function createStorageMonitor(
     { ids: [] },
   );
   const status = createStore<StorageStatus>(() => ({
-    spaceLevel: 'ample',
+    spaceLevel: 'sufficient',
     unreadableCount: 0,
     recoveredCount: 0,
   }));

@@ -76,7 +76,7 @@ export async function listUnreferencedPaths(
   context: ServiceContext,
   workspace: Workspace,
 ): Promise<string[]> {
-  // Originals are checked last, so that the result is as recent as it can be.
+  // Orphaned files include originals, so they are listed last to be least stale.
   const unreferencedFiles = [
     ...(await listStaleDerivedFiles(context, workspace)),
     ...(await listReplacedLogos(context)),

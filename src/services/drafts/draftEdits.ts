@@ -6,7 +6,7 @@ import type { IssueFields } from 'src/types/records';
 import { listUnsavedPhotos } from './draftContent';
 import type { DraftStore } from './draftStore';
 
-/** Each edit changes the draft synchronously, and leaves the records alone. */
+/** Each edit changes the draft synchronously, and writes no record. */
 export interface DraftEdits {
   /** Accepts any value. Validation happens on saving. */
   changeFields(target: DraftTarget, changes: Partial<IssueFields>): void;

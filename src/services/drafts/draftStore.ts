@@ -61,7 +61,7 @@ export function createDraftStore({
       workspace.drafts.setItem(draft);
       removeUnstoredDraft(draft.id);
     } catch {
-      // A full disk must not swallow keystrokes. The editor shows a warning.
+      // On a full disk the draft stays in memory, and the editor shows a warning.
       unstoredDrafts.setState({ [draft.id]: draft });
     }
   }

@@ -5,6 +5,7 @@ import { hasExhaustedRetries, type TransferFailure } from 'src/domain/media';
 import {
   getOriginalPath,
   getOriginalsDirectory,
+  getPhotoFileName,
 } from 'src/services/photos/photoPaths';
 import { listRecordTree } from 'src/services/purgeRecord';
 import { runInBackground } from 'src/services/runInBackground';
@@ -93,7 +94,9 @@ export function startTransferTracker(
       getOriginalsDirectory(workspace),
     );
     const fileNames = new Set(originals.map(file => file.name));
-    photoIds.forEach(id => hasOriginalById.set(id, fileNames.has(`${id}.jpg`)));
+    photoIds.forEach(id =>
+      hasOriginalById.set(id, fileNames.has(getPhotoFileName(id))),
+    );
     updateTransfers(photoIds);
   }
 
@@ -124,11 +127,11 @@ export function startTransferTracker(
     const photoIds = uniq(changedKeys.flatMap(listPhotoIds));
     if (photoIds.length > 0) {
       // A new photo counts as absent until inspected, and so never as ready.
-      for (const id of photoIds.filter(
-        photoId => !hasOriginalById.has(photoId),
-      )) {
+      const newPhotoIds = photoIds.filter(id => !hasOriginalById.has(id));
+      for (const id of newPhotoIds) {
         table.setTransfer(id, findTransfer(id));
       }
+      // The counts have changed, but no transfer may start before the inspection.
       onChange([]);
       enqueueInspection(() => inspectPhotos(photoIds));
     }

@@ -9,12 +9,17 @@ export type DerivedVariant =
   | 'reportSmall'
   | 'reportLarge';
 
+/** The name of a photo's original, and of each reduced copy of it. */
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
+
 export function getOriginalsDirectory(workspace: Workspace): string {
   return `${workspace.directory}/photos`;
 }
 
 export function getOriginalPath(workspace: Workspace, photoId: string): string {
-  return `${getOriginalsDirectory(workspace)}/${photoId}.jpg`;
+  return `${getOriginalsDirectory(workspace)}/${getPhotoFileName(photoId)}`;
 }
 
 /** Holds the reduced copies that a restore provided in place of originals. */
@@ -23,7 +28,7 @@ export function getReducedDirectory(workspace: Workspace): string {
 }
 
 export function getReducedPath(workspace: Workspace, photoId: string): string {
-  return `${getReducedDirectory(workspace)}/${photoId}.jpg`;
+  return `${getReducedDirectory(workspace)}/${getPhotoFileName(photoId)}`;
 }
 
 /** Holds one subdirectory per photo id. */

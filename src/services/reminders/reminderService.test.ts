@@ -147,7 +147,7 @@ it.each<[string, (device: Device) => void, string]>([
   },
 );
 
-it('leaves an unchanged reminder alone', async () => {
+it('does not reschedule an unchanged reminder', async () => {
   const { actions, issue, reminders, service } = await startDevice();
   const schedule = jest.spyOn(reminders, 'schedule');
 

@@ -5,7 +5,7 @@ import type { SyncService } from 'src/services/sync/syncService';
 import type { ServiceAdapters } from 'src/types/adapters';
 import type { Membership, SharingGateway } from 'src/types/sharing';
 
-/** The gateway's requests, kept in step with the data on this device. */
+/** The gateway's requests, synchronised with the data on this device. */
 export type SharingService = SharingGateway;
 
 export function createSharingService(
@@ -18,7 +18,7 @@ export function createSharingService(
     if (!network.isConnected()) {
       throw new AppError(
         'offline',
-        'a sharing request needs a connection',
+        'cannot send a sharing request with isConnected=false',
         'You are offline. Try again when you have a connection.',
       );
     }

@@ -1,5 +1,6 @@
 import { applyExpiry } from 'src/domain/entitlement';
 import { createSyncError } from 'src/domain/sync/syncErrors';
+import { toServerTime } from 'src/store/workspace';
 import { sendRequest } from './sendRequest';
 import type { SyncContext } from './syncContext';
 
@@ -11,8 +12,7 @@ export async function assertPremiumOnServer(
   const entitlement = await sendRequest(context, gateway =>
     gateway.fetchEntitlement(workspace.id),
   );
-  const serverTime =
-    adapters.clock.now() + workspace.metadata.getState().serverClockOffset;
+  const serverTime = toServerTime(workspace, adapters.clock.now());
   if (!entitlement || !applyExpiry(entitlement, serverTime).premium) {
     throw createSyncError(
       'premium_required',

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { decodeDocument } from 'src/domain/sync/documents';
 import { mergeEntry } from 'src/domain/sync/mergeRecord';
-import type { CollectionName, EntryOf } from 'src/types/records';
+import type { CollectionName, RecordsByCollection } from 'src/types/records';
 import type { RecordDocument } from 'src/types/sync';
 import type { SyncContext } from './syncContext';
 import {
@@ -10,20 +10,19 @@ import {
   type Renumbering,
 } from './syncNotices';
 
-interface EntryUpdate {
-  previous: EntryOf<CollectionName>;
-  current: EntryOf<CollectionName>;
+interface RecordUpdate {
+  previous: RecordsByCollection[CollectionName];
+  current: RecordsByCollection[CollectionName];
 }
 
-function listRenumberings(updates: EntryUpdate[]): Renumbering[] {
-  return updates.flatMap(
-    ({ previous: { record: previous }, current: { record } }) =>
-      'number' in record &&
-      'number' in previous &&
-      record.number !== previous.number &&
-      !record.deleted
-        ? { previousNumber: previous.number, number: record.number }
-        : [],
+function listRenumberings(updates: RecordUpdate[]): Renumbering[] {
+  return updates.flatMap(({ previous, current }) =>
+    'number' in previous &&
+    'number' in current &&
+    current.number !== previous.number &&
+    !current.deleted
+      ? { previousNumber: previous.number, number: current.number }
+      : [],
   );
 }
 
@@ -40,7 +39,7 @@ export function storeDocuments<C extends CollectionName>(
       .filter(({ deleted }) => deleted)
       .map(({ id }) => ({ collection, id })),
   );
-  const updates: EntryUpdate[] = [];
+  const updates: RecordUpdate[] = [];
   records.runBatch(() => {
     for (const document of documents) {
       const previous = records.tables[collection].getEntry(document.id);
@@ -53,7 +52,7 @@ export function storeDocuments<C extends CollectionName>(
         records.writeEntry(collection, current);
       }
       if (previous) {
-        updates.push({ previous, current });
+        updates.push({ previous: previous.record, current: current.record });
       }
     }
   });

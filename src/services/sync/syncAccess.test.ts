@@ -95,7 +95,7 @@ describe("the lapse of a shared group's owner", () => {
     expect(getTitle(editor)).toBe('Edited');
   });
 
-  it('ends without the member when the owner renews', async () => {
+  it('resumes the group at the next poll after the owner renews', async () => {
     const { server, phone, editor, getTitle } = await lapseOwner();
 
     await setPremium(server, phone, true);

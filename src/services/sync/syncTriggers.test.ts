@@ -172,7 +172,7 @@ describe('a write that stays pending', () => {
     });
   });
 
-  it('is retried without the user', async () => {
+  it('is retried automatically', async () => {
     const { tablet, getTitle } = await timeOutEdit();
 
     await jest.advanceTimersByTimeAsync(RETRY_DELAYS_MS[0]);

@@ -10,7 +10,7 @@ import {
   getProject,
   getRole,
 } from 'src/store/queries';
-import type { Workspace } from 'src/store/workspace';
+import { toServerTime, type Workspace } from 'src/store/workspace';
 import type { Timestamp } from 'src/types/common';
 import type { Clock } from 'src/types/device';
 import type {
@@ -61,7 +61,7 @@ export function createRecordEditor(stores: Stores, clock: Clock): RecordEditor {
   const { getActive } = stores.workspaces;
 
   function getServerTime(): Timestamp {
-    return clock.now() + getActive().metadata.getState().serverClockOffset;
+    return toServerTime(getActive(), clock.now());
   }
 
   function getEditableRecord<C extends CollectionName>(
