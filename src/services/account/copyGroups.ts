@@ -136,6 +136,9 @@ export async function copyGroups(
       ...drafts.flatMap(draft => draft.photos),
     ].map(({ id }) => id),
   );
+  const markupDrafts = Object.values(source.markupDrafts.getState()).filter(
+    ({ id }) => photoIds.includes(id),
+  );
 
   try {
     for (const report of reports) {
@@ -166,6 +169,7 @@ export async function copyGroups(
     ),
   );
   replaceIds(drafts, targetIds).forEach(target.drafts.setItem);
+  replaceIds(markupDrafts, targetIds).forEach(target.markupDrafts.setItem);
   replaceIds(reports, targetIds).forEach(target.reports.setItem);
   const lastProjectId = targetIds.get(source.metadata.getState().lastProjectId);
   if (lastProjectId) {

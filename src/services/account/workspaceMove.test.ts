@@ -1,5 +1,5 @@
 import { attempt } from 'es-toolkit';
-import { addIssue } from 'dev/sampleData/builders';
+import { addIssue, CENTER_CIRCLE } from 'dev/sampleData/builders';
 import { getIssue, getRole } from 'src/store/queries';
 import { TEST_CREDENTIALS } from 'test/fakes/fakeAccountGateway';
 import {
@@ -112,6 +112,16 @@ describe('an accepted move', () => {
       syncState: 'dirty',
       hasSynced: false,
     });
+  });
+
+  it('keeps the unsaved marks of a photo', async () => {
+    const { account, local, photo, target } = await subscribeWithLocalGroup();
+    const draft = { id: photo.id, markup: CENTER_CIRCLE };
+    local.markupDrafts.setItem(draft);
+
+    await account.move.acceptMove();
+
+    expect(target.markupDrafts.getState()).toEqual({ [photo.id]: draft });
   });
 
   it('keeps the project that was viewed last', async () => {
