@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { replaceImagePaths } from 'src/services/report/imageUris';
 import { renderReportHtml } from 'src/services/report/layout/reportHtml';
 import type { ReportPartInput } from 'src/services/report/layout/reportPartInput';
-import { listPartPhotos } from 'src/services/report/reportImages';
+import { listPartPhotos } from 'src/services/report/partPhotos';
 
 /** The HTML that the app prints, with the photos in place of their proxies. */
 export async function renderStandaloneHtml(

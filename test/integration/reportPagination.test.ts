@@ -14,7 +14,7 @@ import {
   createProxyUri,
   replaceProxies,
 } from 'src/services/report/photoProxies';
-import { createJpeg } from 'test/support/createJpeg';
+import { createJpeg } from 'test/support/draftContext';
 import { listDrawnJpegs } from 'test/support/pdfImages';
 import {
   reportArbitrary,
@@ -166,9 +166,7 @@ describe.each(SEEDS)('the random report with seed %i', seed => {
 
   it('draws every photo once and in order in the PDF', async () => {
     const jpegs = await Promise.all(
-      range(report.images.photos.size).map(index =>
-        createJpeg({ width: index + 1 }),
-      ),
+      range(report.images.photos.size).map(index => createJpeg(index + 1)),
     );
 
     const pdf = await replaceProxies(

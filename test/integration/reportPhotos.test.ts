@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { createChromiumPdf } from 'dev/standIns/chromiumPdf';
 import { getOriginalPath } from 'src/services/photos/photoPaths';
 import { REPORT_VARIANTS } from 'src/services/photos/photoService';
-import { createJpeg } from 'test/support/createJpeg';
+import { createJpeg } from 'test/support/draftContext';
 import { listDrawnJpegs } from 'test/support/pdfImages';
 import { createReportContext } from 'test/support/reportSupport';
 import { writeTestFile } from 'test/support/testFiles';
@@ -19,12 +19,12 @@ async function createContext() {
   const imagePath = `${rootDirectory}/image.jpg`;
   const issuePhotos = [];
   for (const width of range(40, 52)) {
-    writeTestFile(imagePath, await createJpeg({ width }));
+    writeTestFile(imagePath, await createJpeg(width));
     const issue = context.addIssue({ title: 'Leak 💧' });
     const photo = await photos.importPhoto(workspace, imagePath);
     issuePhotos.push(actions.addPhoto(issue.id, photo));
   }
-  writeTestFile(imagePath, await createJpeg({ width: 1000 }));
+  writeTestFile(imagePath, await createJpeg(1000));
   await reports.importLogo(imagePath);
   return { ...context, issuePhotos };
 }

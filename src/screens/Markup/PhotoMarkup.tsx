@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,7 +42,7 @@ export function PhotoMarkup({
   useBackButton(requestClose);
 
   function requestClose(): void {
-    if (canEdit && isEdited && !isEqual(editor.marks, photo.markup)) {
+    if (canEdit && editor.isUnsaved) {
       setIsDiscarding(true);
     } else {
       onClose();

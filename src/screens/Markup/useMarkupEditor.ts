@@ -21,6 +21,7 @@ export interface MarkupEditor {
   zoom: SharedValue<Zoom>;
   canUndo: boolean;
   canRedo: boolean;
+  isUnsaved: boolean;
   isRecovered: boolean;
   dispatch(action: MarkupAction): void;
   removeDraft(): void;
@@ -34,10 +35,8 @@ export function useMarkupEditor(
   canEdit: boolean,
 ): MarkupEditor {
   const { settings } = useServices().stores;
-  const { history, isRecovered, dispatch, removeDraft } = useMarkupHistory(
-    photo,
-    canEdit,
-  );
+  const { history, isUnsaved, isRecovered, dispatch, removeDraft } =
+    useMarkupHistory(photo, canEdit);
   const [tool, setTool] = useState<EditorTool>(useSetting('markupTool'));
   const [color, setColor] = useState(useSetting('markupColor'));
   const zoom = useSharedValue(NO_ZOOM);
@@ -57,6 +56,7 @@ export function useMarkupEditor(
     zoom,
     canUndo: versionIndex > 0,
     canRedo: versionIndex < versions.length - 1,
+    isUnsaved,
     isRecovered,
     dispatch,
     removeDraft,

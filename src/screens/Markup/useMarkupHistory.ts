@@ -12,13 +12,14 @@ import type { PhotoContent } from 'src/types/records';
 
 interface StoredMarkupHistory {
   history: MarkupHistory;
+  isUnsaved: boolean;
   /** True while the marks are those of a recovered draft. */
   isRecovered: boolean;
   dispatch(action: MarkupAction): void;
   removeDraft(): void;
 }
 
-/** The undo history. A draft stores its unsaved marks, to outlast the process. */
+/** The undo history. Unsaved marks are persisted as a draft after each change. */
 export function useMarkupHistory(
   { id, markup }: PhotoContent,
   canEdit: boolean,
@@ -45,6 +46,7 @@ export function useMarkupHistory(
 
   return {
     history,
+    isUnsaved,
     isRecovered: isUnsaved && marks === getMarks(initialHistory),
     dispatch,
     removeDraft: () => attempt(() => markupDrafts.removeItem(id)),

@@ -7,8 +7,8 @@ import { assertNotCancelled, type BuildControl } from './buildControl';
 import { readDataUri, replaceImagePaths } from './imageUris';
 import { renderReportHtml, type ReportHtml } from './layout/reportHtml';
 import type { ReportPartInput } from './layout/reportPartInput';
+import { listPartPhotos, readPartPhoto } from './partPhotos';
 import { createProxyUri, replaceProxies } from './photoProxies';
-import { listPartPhotos, readPartPhoto } from './reportImages';
 
 const BASE_TIMEOUT_MS = 45_000;
 const TIMEOUT_PER_PAGE_MS = 1000;
@@ -52,15 +52,17 @@ export function createPdfWriter(context: ServiceContext): PdfWriter {
   }
 
   async function printPages(input: ReportPartInput): Promise<PrintedPages> {
-    const { html, pageCount: expectedCount } = await renderProxyHtml(input);
+    const { html, pageCount: expectedPageCount } = await renderProxyHtml(input);
     const { paperSize } = input.content.options;
     const conversion = pdfConverter.convertHtml(html, paperSize);
     try {
       const { path, pageCount } = await withTimeout(conversion, {
-        milliseconds: BASE_TIMEOUT_MS + TIMEOUT_PER_PAGE_MS * expectedCount,
+        milliseconds: BASE_TIMEOUT_MS + TIMEOUT_PER_PAGE_MS * expectedPageCount,
       });
-      if (pageCount < expectedCount) {
-        throw new Error(`pageCount=${pageCount}, expected ${expectedCount}`);
+      if (pageCount < expectedPageCount) {
+        throw new Error(
+          `pageCount=${pageCount}, expectedPageCount=${expectedPageCount}`,
+        );
       }
       return { pdf: await files.readBytes(path), pageCount };
     } finally {

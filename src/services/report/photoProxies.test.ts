@@ -1,6 +1,6 @@
 import { PDFArray, PDFDocument, PDFName, PDFStream } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { createJpeg } from 'test/support/createJpeg';
+import { createJpeg } from 'test/support/draftContext';
 import { listStoredJpegs } from 'test/support/pdfImages';
 import { parseJpeg } from './pdfJpeg';
 import { createProxyUri, replaceProxies } from './photoProxies';
@@ -22,10 +22,7 @@ async function replaceInPdf(pngs: Buffer[], jpegs: Buffer[]) {
 const getBytes = (stream: PDFStream) => Buffer.from(stream.getContents());
 
 it('matches photos to proxies whatever their order in the file', async () => {
-  const jpegs = [
-    await createJpeg({ width: 40 }),
-    await createJpeg({ width: 50 }),
-  ];
+  const jpegs = [await createJpeg(40), await createJpeg(50)];
 
   const images = await replaceInPdf([1, 0].map(createProxyPng), jpegs);
 
@@ -49,7 +46,9 @@ it('stores a photo once when the converter gave its proxy a mask', async () => {
 });
 
 it('keeps the colour profile of a wide-gamut photo', async () => {
-  const jpeg = await createJpeg({ colorProfile: 'p3' });
+  const jpeg = await sharp(await createJpeg())
+    .withIccProfile('p3')
+    .toBuffer();
 
   const [{ dict }] = await replaceInPdf([createProxyPng(0)], [jpeg]);
 

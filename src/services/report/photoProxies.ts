@@ -1,6 +1,6 @@
 // The web view prints a tiny blank image, the proxy, in each photo's frame. The
-// photos then replace the proxies in the PDF. This spares the web view loading
-// them, and stops it from re-encoding them at many times their size.
+// photos then replace the proxies in the PDF. The web view therefore neither
+// loads the photos nor re-encodes them at many times their size.
 import {
   encodeToBase64,
   ParseSpeeds,
@@ -15,7 +15,7 @@ import { encodeLL as encodePng } from '@cantoo/pdf-lib/upng';
 import { embedJpeg, type PdfJpeg } from './pdfJpeg';
 
 // A PDF keeps an image's size in pixels, so the width identifies the photo.
-// The other images are narrower: emoji, and a logo of at most 600 px.
+// The other images are narrower: emoji, and the logo (LOGO_OPTIONS.maxLongEdge).
 const FIRST_PROXY_WIDTH = 1000;
 const PROXY_HEIGHT = 2;
 

@@ -1,17 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import type { Tone } from 'src/theme/colors';
+import { renderElement, type HtmlElement } from './htmlElement';
 import { TEXT_STYLES, type TextStyleName } from './textStyles';
 import { wrapText } from './wrapText';
 
 // Each function here writes a size into the HTML and adds the same size to the
 // height, so the two cannot disagree. All sizes are CSS pixels.
-
-interface HtmlElement {
-  tag: 'div' | 'p';
-  className: string;
-  style: string;
-  content: string;
-}
 
 /** HTML that is never split across pages. */
 export interface Block {
@@ -34,20 +28,19 @@ export function createElementBlock(
   element: HtmlElement,
   height: number,
 ): Block {
-  const { tag, className, style, content } = element;
-  const classAttribute = className && ` class="${className}"`;
-  const styleAttribute = style && ` style="${style}"`;
-  const html = `<${tag}${classAttribute}${styleAttribute}>${content}</${tag}>`;
-  return { html, height, element };
+  return { html: renderElement(element), height, element };
 }
 
-/** Adds no wrapper unless it must, as print time grows with each element. */
+/**
+ * Sets `property` on the block's own element where that has none, and otherwise
+ * on a wrapper. Print time grows with the number of elements.
+ */
 function addStyle(block: Block, property: string, value: string): Block {
   const element: HtmlElement =
-    block.element && !block.element.style.includes(property)
+    block.element && block.element.style?.[property] === undefined
       ? block.element
-      : { tag: 'div', className: '', style: '', content: block.html };
-  const style = `${element.style}${property}:${value};`;
+      : { tag: 'div', innerHtml: block.html };
+  const style = { ...element.style, [property]: value };
   return createElementBlock({ ...element, style }, block.height);
 }
 
@@ -64,7 +57,7 @@ export function createText(
   const lines = wrapText(text, styleName, width);
   const className = tone ? `${styleName} ${tone}` : styleName;
   return createElementBlock(
-    { tag: 'p', className, style: '', content: lines.join('').trimEnd() },
+    { tag: 'p', className, innerHtml: lines.join('').trimEnd() },
     lines.length * TEXT_STYLES[styleName].lineHeight,
   );
 }
@@ -113,8 +106,8 @@ export function createRow(
     {
       tag: 'div',
       className: `row ${alignment}`,
-      style: `gap:${gap}px;`,
-      content: cellsHtml.join(''),
+      style: { gap: `${gap}px` },
+      innerHtml: cellsHtml.join(''),
     },
     Math.max(...cells.map(cell => cell.block.height)),
   );

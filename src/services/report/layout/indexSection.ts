@@ -22,8 +22,7 @@ function createStatusLine({ label, tone, iconHtml }: StatusStyle): Block {
     {
       tag: 'p',
       className: `status cell ${tone}`,
-      style: '',
-      content: iconHtml + label,
+      innerHtml: iconHtml + label,
     },
     TEXT_STYLES.cell.lineHeight,
   );

@@ -17,7 +17,7 @@ html {
 }
 .page { position: relative; overflow: hidden; white-space: pre-wrap; overflow-wrap: anywhere; }
 .page + .page { page-break-before: always; }
-/* Spares the printer its search for page breaks inside each page. */
+/* Stops the layout engine from searching for page breaks inside a page. */
 .page { contain: strict; }
 main, p { unicode-bidi: plaintext; }
 main > *, footer { text-align: left; }

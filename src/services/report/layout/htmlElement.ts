@@ -1,0 +1,21 @@
+export interface HtmlElement {
+  tag: 'div' | 'p';
+  className?: string;
+  /** CSS values by property. */
+  style?: Record<string, string>;
+  innerHtml: string;
+}
+
+export function renderElement({
+  tag,
+  className,
+  style = {},
+  innerHtml,
+}: HtmlElement): string {
+  const css = Object.entries(style)
+    .map(([property, value]) => `${property}:${value}`)
+    .join(';');
+  const classAttribute = className ? ` class="${className}"` : '';
+  const styleAttribute = css ? ` style="${css}"` : '';
+  return `<${tag}${classAttribute}${styleAttribute}>${innerHtml}</${tag}>`;
+}
