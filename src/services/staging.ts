@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from 'src/types/device';
 
 /**
@@ -10,15 +11,14 @@ export function getStagingDirectory(files: FileSystem): string {
 
 /**
  * Calls `task` with a temporary path outside every backup set, then removes that
- * path. Every call uses the same path, so calls must not overlap.
+ * path. The path is unique, because a backup and a workspace move can overlap.
  */
 export async function runWithStagingPath<T>(
   files: FileSystem,
   task: (stagingPath: string) => Promise<T>,
 ): Promise<T> {
-  const stagingPath = `${getStagingDirectory(files)}/incomplete`;
+  const stagingPath = `${getStagingDirectory(files)}/${createUuid()}`;
   await files.createDirectory(getStagingDirectory(files));
-  await files.removePath(stagingPath);
   try {
     return await task(stagingPath);
   } finally {
