@@ -49,7 +49,7 @@ export async function purgeRecord(
   workspace: Workspace,
   key: RecordKey,
 ): Promise<void> {
-  const { records, drafts, reports } = workspace;
+  const { records, drafts, markupDrafts, reports } = workspace;
   const isInTree = (item: { groupId: string; projectId: string }): boolean =>
     item.groupId === key.id || item.projectId === key.id;
   const recordKeys = listRecordTree(records.tables, key).reverse();
@@ -78,6 +78,7 @@ export async function purgeRecord(
     photo => photo.id,
   );
   for (const { id } of unreferencedPhotos) {
+    markupDrafts.removeItem(id);
     await photos.removePhotoFiles(workspace, id);
   }
   for (const { id } of purgedReports) {

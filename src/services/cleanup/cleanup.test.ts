@@ -62,6 +62,16 @@ describe('tombstones', () => {
     expect(records.tables.issues.listEntries().length > 0).toBe(isKept);
   });
 
+  it('removes the markup draft of a purged photo', async () => {
+    const device = await createFreeDevice();
+    device.workspace.markupDrafts.setItem({ id: device.photo.id, markup: [] });
+    device.actions.deleteProject(device.project.id);
+
+    const { markupDrafts } = await launchOnDays(device, [31]);
+
+    expect(markupDrafts.getState()).toEqual({});
+  });
+
   it.each([
     ['dirty', 1],
     ['failed', 1],

@@ -99,6 +99,14 @@ describe('adding photos', () => {
     expect(getContent().photos).toHaveLength(10);
   });
 
+  it('removes the temporary file of a refused eleventh photo', async () => {
+    const { adapters, pickPhotos } = await createSavedIssueContext(8);
+
+    await pickPhotos(3).catch(() => null);
+
+    expect(await adapters.imagePicker.listTemporaryFiles()).toEqual([]);
+  });
+
   it.each([
     ['open', false],
     ['complete', true],

@@ -155,6 +155,9 @@ export function createPhotoCapture(
       target,
       paths.slice(0, maxCount),
     );
+    for (const path of paths.slice(maxCount)) {
+      await files.removePath(path);
+    }
     assertPhotoCount(photoCount + paths.length);
     if (unreadableCount > 0) {
       throw new AppError(
