@@ -12,7 +12,7 @@ export function flushSync() {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-export function passDebounce() {
+export function advancePastDebounce() {
   return jest.advanceTimersByTimeAsync(EDIT_DEBOUNCE_MS);
 }
 
@@ -41,7 +41,7 @@ export async function createSyncScenario() {
   const tablet = await launchDevice();
   const issue = addIssue(phone, addProject(phone).id);
   const { groupId, projectId } = issue;
-  await passDebounce();
+  await advancePastDebounce();
 
   return {
     server,

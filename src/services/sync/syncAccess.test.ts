@@ -10,7 +10,7 @@ import type { SyncDevice } from 'test/sync/syncDevice';
 import {
   createSyncScenario,
   flushSync,
-  passDebounce,
+  advancePastDebounce,
   reconnectDevice,
 } from 'test/sync/syncScenario';
 import { PAUSED_GROUP_POLL_INTERVAL_MS } from './syncSession';
@@ -32,7 +32,7 @@ describe('a lapse with unsent changes', () => {
     const scenario = await createSyncScenario();
     scenario.setTitle(scenario.phone, 'Edited');
     await setPremium(scenario.server, scenario.phone, false);
-    await passDebounce();
+    await advancePastDebounce();
     return scenario;
   }
 
@@ -68,7 +68,7 @@ describe('a lapse with unsent changes', () => {
     const { server, phone, groupId } = await lapseWithEdit();
 
     phone.actions.deleteGroup(groupId);
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(
       server.readDocument<GroupDocument>(`groups/${groupId}`)?.deleted,
@@ -82,7 +82,7 @@ describe("the lapse of a shared group's owner", () => {
     const editor = await scenario.launchMember('editor');
     await setPremium(scenario.server, scenario.phone, false);
     scenario.setTitle(editor, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
     return { ...scenario, editor };
   }
 
@@ -177,7 +177,7 @@ describe('memberships', () => {
     const { phone, tablet, groupId } = await createSyncScenario();
 
     phone.actions.deleteGroup(groupId);
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(tablet.workspace.records.tables.groups.listEntries()).toEqual([]);
   });
@@ -262,7 +262,7 @@ describe('an editor who is made a viewer while offline', () => {
     await setRole('editor');
 
     setTitle(member, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(getIssue(phone.workspace, issue.id)).toMatchObject({ assigneeId });
   });

@@ -9,7 +9,7 @@ import { installFakeTimers } from 'test/sync/fakeTimers';
 import { createMemoryDevice } from 'test/sync/syncDevice';
 import {
   createSyncScenario,
-  passDebounce,
+  advancePastDebounce,
   reconnectDevice,
 } from 'test/sync/syncScenario';
 import { PULL_PAGE_SIZE } from './pullRecords';
@@ -25,7 +25,7 @@ describe('push', () => {
     addIssue(phone, project.id);
     addAssignee(phone, groupId);
 
-    await passDebounce();
+    await advancePastDebounce();
 
     const records: ChangeRecord[] = JSON.parse(
       writeChange.mock.calls[0][2].payload,
@@ -50,8 +50,8 @@ describe('push', () => {
       });
     setTitle(phone, 'First');
 
-    await passDebounce();
-    await passDebounce();
+    await advancePastDebounce();
+    await advancePastDebounce();
 
     expect([phone, tablet].map(getTitle)).toEqual(['Second', 'Second']);
   });
@@ -70,7 +70,7 @@ describe('pull', () => {
   it('gives a new member every page of records that were written in one millisecond', async () => {
     const { phone, projectId, launchMember } = await createSyncScenario();
     range(PULL_PAGE_SIZE).forEach(() => addIssue(phone, projectId));
-    await passDebounce();
+    await advancePastDebounce();
 
     const viewer = await launchMember('viewer');
 
@@ -83,7 +83,7 @@ describe('pull', () => {
     const { phone, tablet, projectId } = await createSyncScenario();
     tablet.setOnline(false);
     range(PULL_PAGE_SIZE + 1).forEach(() => addIssue(phone, projectId));
-    await passDebounce();
+    await advancePastDebounce();
     const { fetchPage } = tablet.adapters.syncGateway;
     jest
       .spyOn(tablet.adapters.syncGateway, 'fetchPage')
@@ -124,9 +124,9 @@ describe('concurrent edits', () => {
         clockOffsetMs > 0 ? [skewedDevice, phone] : [phone, skewedDevice];
       first.setOnline(false);
       setTitle(first, 'Earlier');
-      await passDebounce();
+      await advancePastDebounce();
       setTitle(second, 'Later');
-      await passDebounce();
+      await advancePastDebounce();
 
       await reconnectDevice(first);
 
@@ -138,9 +138,9 @@ describe('concurrent edits', () => {
     const { phone, tablet, groupId } = await createSyncScenario();
     tablet.setOnline(false);
     tablet.actions.renameGroup(groupId, 'Earlier');
-    await passDebounce();
+    await advancePastDebounce();
     phone.actions.renameGroup(groupId, 'Later');
-    await passDebounce();
+    await advancePastDebounce();
 
     await reconnectDevice(tablet);
 
@@ -152,7 +152,7 @@ describe('concurrent edits', () => {
     tablet.setOnline(false);
     const { id } = addIssue(tablet, projectId);
     addIssue(phone, projectId);
-    await passDebounce();
+    await advancePastDebounce();
 
     await reconnectDevice(tablet);
 
@@ -168,7 +168,7 @@ describe('concurrent edits', () => {
       range(6).forEach(() => actions.addPhoto(issue.id, createPhoto()));
     }
 
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(listPhotos(phone.workspace, issue.id)).toHaveLength(12);
   });
@@ -178,7 +178,7 @@ describe('concurrent edits', () => {
       await createSyncScenario();
     tablet.setOnline(false);
     phone.actions.deleteIssues([issue.id]);
-    await passDebounce();
+    await advancePastDebounce();
     setTitle(tablet, 'Edited');
 
     await reconnectDevice(tablet);
@@ -194,7 +194,7 @@ describe('concurrent edits', () => {
     tablet.setOnline(false);
     tablet.actions.addPhoto(addIssue(tablet, projectId).id, createPhoto());
     phone.actions.deleteProject(projectId);
-    await passDebounce();
+    await advancePastDebounce();
 
     await reconnectDevice(tablet);
 

@@ -16,7 +16,7 @@ import type { SyncDevice } from 'test/sync/syncDevice';
 import {
   createSyncScenario,
   flushSync,
-  passDebounce,
+  advancePastDebounce,
   reconnectDevice,
 } from 'test/sync/syncScenario';
 
@@ -32,7 +32,7 @@ describe('a device that is offline for 31 days', () => {
     scenario.tablet.setOnline(false);
     scenario.phone.actions.deleteIssues([scenario.issue.id]);
     addIssue(scenario.phone, scenario.projectId, { title: 'From the phone' });
-    await passDebounce();
+    await advancePastDebounce();
     jest.setSystemTime(Date.now() + 31 * DAY_MS);
     return scenario;
   }
@@ -73,7 +73,7 @@ describe('a device that is offline for 31 days', () => {
     await reconnectDevice(tablet);
 
     await drafts.saveIssue(target);
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(listTitles(phone)).toEqual(['From the phone', 'From the draft']);
   });
@@ -111,7 +111,7 @@ it('announces that the deletion of a project has ended a draft', async () => {
   );
 
   phone.actions.deleteProject(projectId);
-  await passDebounce();
+  await advancePastDebounce();
 
   expect(tablet.noticeTexts).toEqual([
     'Something you edited had been deleted on another device.',
@@ -132,7 +132,7 @@ describe('two accounts on one device', () => {
     setTitle(phone, 'Edited');
 
     switchAccount(phone, 'member');
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(getTitle(tablet)).toBe(issue.title);
     expect(phone.sync.status.getState().phase).toBe('upToDate');
@@ -142,7 +142,7 @@ describe('two accounts on one device', () => {
     const { phone, tablet, setTitle, getTitle } = await createSyncScenario();
     setTitle(phone, 'Edited');
     switchAccount(phone, 'other');
-    await passDebounce();
+    await advancePastDebounce();
 
     switchAccount(phone, 'owner');
     await flushSync();
@@ -163,7 +163,7 @@ describe('two accounts on one device', () => {
       });
 
     setTitle(phone, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
 
     const { id, records } = tablet.stores.workspaces.getActive();
     expect(id).toBe('other');
@@ -177,7 +177,7 @@ describe('two accounts on one device', () => {
     phone.actions.createGroup('Private');
 
     activateAccount(phone, { userId: 'owner' });
-    await passDebounce();
+    await advancePastDebounce();
 
     expect(listGroups(tablet.workspace)).toMatchObject([{ name: 'Block A' }]);
   });
@@ -201,7 +201,7 @@ describe('a device that is restored from a backup', () => {
   it('sends its unsent work without reverting newer edits', async () => {
     const { phone, setTitle, launchRestoredDevice } = await backUpUnsentIssue();
     setTitle(phone, 'Newer');
-    await passDebounce();
+    await advancePastDebounce();
 
     const restoredDevice = await launchRestoredDevice();
 
@@ -223,7 +223,7 @@ describe('a device that is restored from a backup', () => {
     const { server, phone, source, issue, launchDevice } =
       await backUpUnsentIssue();
     phone.actions.deleteIssues([issue.id]);
-    await passDebounce();
+    await advancePastDebounce();
     await server.purgeTombstones(Date.now() + 31 * DAY_MS);
     const device = createReplacementDevice(source, 'Android 12 cloud');
     (await launchDevice('owner', device)).stop();
@@ -237,7 +237,7 @@ describe('a device that is restored from a backup', () => {
     const { server, phone, issue, launchRestoredDevice } =
       await backUpUnsentIssue();
     phone.actions.deleteIssues([issue.id]);
-    await passDebounce();
+    await advancePastDebounce();
     await server.purgeTombstones(Date.now() + 31 * DAY_MS);
 
     const restoredDevice = await launchRestoredDevice();

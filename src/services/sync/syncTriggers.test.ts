@@ -5,7 +5,7 @@ import { installFakeTimers } from 'test/sync/fakeTimers';
 import {
   createSyncScenario,
   flushSync,
-  passDebounce,
+  advancePastDebounce,
   reconnectDevice,
 } from 'test/sync/syncScenario';
 import { REQUEST_TIMEOUT_MS } from './sendRequest';
@@ -85,7 +85,7 @@ describe('triggers', () => {
     const { phone, tablet, setTitle, getTitle } = await createSyncScenario();
     phone.setOnline(false);
     setTitle(phone, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
 
     await reconnectDevice(phone);
 
@@ -98,7 +98,7 @@ describe('triggers', () => {
       .spyOn(phone.adapters.syncGateway, 'writeChange')
       .mockReturnValue(new Promise(noop));
     setTitle(phone, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
 
     phone.stop();
     await flushSync();
@@ -136,7 +136,7 @@ describe('status', () => {
     const sentCounts = new Set<number>();
     phone.sync.status.subscribe(({ sentCount }) => sentCounts.add(sentCount));
 
-    await passDebounce();
+    await advancePastDebounce();
 
     expect([...sentCounts]).toEqual([0, 100, 150]);
   });
@@ -187,7 +187,7 @@ describe('a full disk', () => {
     const tablet = await scenario.launchDevice('owner', createTestDevice());
     tablet.controls.setState({ isDiskFull: true });
     scenario.setTitle(scenario.phone, 'Edited');
-    await passDebounce();
+    await advancePastDebounce();
     return { ...scenario, tablet };
   }
 
