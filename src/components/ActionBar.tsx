@@ -6,7 +6,10 @@ import { useIsShortLayout } from 'src/hooks/useLayout';
 import { createStylesHook } from 'src/theme/theme';
 import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
 
-/** The screen's main actions. It stays above the keyboard, and its buttons wrap. */
+/**
+ * The screen's main actions. Its buttons wrap, and it stays above the keyboard
+ * except on a short layout.
+ */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();

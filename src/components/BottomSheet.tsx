@@ -14,7 +14,7 @@ export interface BottomSheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
-  /** Stays visible below the scrolling content and above the keyboard. */
+  /** Fixed above the keyboard. On a short layout it scrolls with the content. */
   footer?: ReactNode;
   /** Removes the content's padding, for ListRow children. */
   isList?: boolean;

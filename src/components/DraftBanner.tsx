@@ -17,7 +17,7 @@ interface DraftBannerProps {
   openIssueId?: string;
 }
 
-/** Leads back to the most recent issue that has unsaved changes. */
+/** Links to the most recent issue that has unsaved changes. */
 export function DraftBanner({
   projectId,
   openIssueId,

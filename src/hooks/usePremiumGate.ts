@@ -16,7 +16,7 @@ export interface PremiumGate {
   ): void;
 }
 
-// Keyed by screen, because the component that asked unmounts while its group
+// Keyed by screen, because the calling component unmounts while its group
 // moves to the account's workspace.
 const interruptedActions = new WeakMap<
   AppNavigation,

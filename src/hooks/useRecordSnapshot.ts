@@ -10,6 +10,7 @@ import { useWorkspace } from './useWorkspace';
 export function useRecordSnapshot<T>(query: (workspace: Workspace) => T): T {
   const workspace = useWorkspace();
   const { revision } = useStore(workspace.records);
+  // `revision` is in the result so that exhaustive-deps accepts the dependency.
   return useMemo(
     () => ({ revision, snapshot: query(workspace) }),
     [query, revision, workspace],

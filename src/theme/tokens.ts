@@ -11,6 +11,7 @@ export const SIZES = {
   maxColumnWidth: 640,
   /** Cards form a grid, and panes sit side by side, from this width. */
   wideLayoutWidth: 768,
+  sidePaneWidth: 392,
 };
 
 export const DURATIONS_MS = { fast: 120, normal: 240 };

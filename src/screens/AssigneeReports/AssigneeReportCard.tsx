@@ -57,7 +57,7 @@ export function AssigneeReportCard({
   }
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} isStretched style={styles.card}>
       <ListRow
         leading={<Initials name={name} />}
         title={name}
@@ -110,7 +110,7 @@ export function AssigneeReportCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between' },
+  card: { justifyContent: 'space-between' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

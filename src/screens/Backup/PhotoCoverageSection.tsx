@@ -33,7 +33,7 @@ const ROWS: (ListRowProps & { source: PhotoSource })[] = [
   },
 ];
 
-/** Says how each photo would come back on a new device. */
+/** Shows the photo count of each source that a restore would use. */
 export function PhotoCoverageSection({
   photoCounts,
 }: {

@@ -26,7 +26,7 @@ export function DeleteAccountScreen({
   // Deletion removes the entitlement, but the subscription outlives it.
   const [hasSubscribed] = useState(entitlement.expiresAt !== null);
   const [canSync] = useState(entitlement.premium);
-  const hasWorkspace = useWorkspace().id !== LOCAL_WORKSPACE_ID;
+  const isAccountWorkspace = useWorkspace().id !== LOCAL_WORKSPACE_ID;
   const [shouldKeepGroups, setShouldKeepGroups] = useState(true);
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
   useGoBackWhenMissing(account ?? undefined);
@@ -81,7 +81,7 @@ export function DeleteAccountScreen({
           </ListCard>
         </Section>
         <Section title="On this device">
-          {hasWorkspace ? (
+          {isAccountWorkspace ? (
             <ListCard>
               <ListRow
                 icon="mobile-screen"

@@ -22,7 +22,7 @@ it('says that the disk is full', async () => {
   expect(await screen.findByText('Storage is full')).toBeVisible();
 });
 
-it('drops the warning when the user returns after freeing space', async () => {
+it('hides the warning when the user returns after freeing space', async () => {
   const device = createTestDevice({ isDiskFull: true, isForeground: false });
   await renderApp(device);
   await screen.findByText('Storage is full');

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from 'src/components/Badge';
@@ -39,6 +39,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
     isOwner ? null : ROLE_LABELS[role],
   ]);
   const overdueLabel = `${overdueCount} overdue`;
+  const labelParts = [group.name, subtitle, overdueLabel, isPaused && 'paused'];
 
   return (
     <Card isPadded={false} isStretched>
@@ -52,9 +53,7 @@ export function GroupCard({ group, onPress }: GroupCardProps): ReactElement {
         }
         title={group.name}
         subtitle={subtitle}
-        accessibilityLabel={`${group.name}, ${subtitle}, ${overdueLabel}${
-          isPaused ? ', paused' : ''
-        }`}
+        accessibilityLabel={compact(labelParts).join(', ')}
         trailing={
           <View style={styles.badges}>
             {isPaused && <Badge label="Paused" icon="pause" tone="warning" />}

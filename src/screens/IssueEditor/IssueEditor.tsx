@@ -92,9 +92,10 @@ export function IssueEditor({
   }
 
   function submitForm(onSuccess: (savedIssue: Issue) => void): void {
-    // A second tap on "Save and next" reaches the blank form under the camera.
-    const isUnderCamera = startWithCamera && hasDraft && !hasChanges(draft);
-    if (!isUnderCamera && validation.validateFields()) {
+    // A second tap on "Save and next" reaches the next, blank form while the
+    // camera is opening.
+    const isAwaitingCamera = startWithCamera && hasDraft && !hasChanges(draft);
+    if (!isAwaitingCamera && validation.validateFields()) {
       saveIssue(onSuccess);
     }
   }

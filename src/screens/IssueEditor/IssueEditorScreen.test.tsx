@@ -116,7 +116,7 @@ describe('a suggested title', () => {
     await openNewIssue(context);
   }
 
-  it('brings the assignee last used with it', async () => {
+  it('selects the assignee last used with it', async () => {
     await openNewIssueWithHistory();
 
     await pressButton('Slate missing');
@@ -201,7 +201,7 @@ describe('unsaved changes', () => {
     expect(readStorage().getContent().fields.title).toBe('Loose hinge');
   });
 
-  it('come back through the group list after a relaunch', async () => {
+  it('are recovered from the group list after a relaunch', async () => {
     const app = await openNewIssue();
     await enterText('Title', 'Loose hi');
     screen.unmount();

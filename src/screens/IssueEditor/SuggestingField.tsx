@@ -38,7 +38,7 @@ export function SuggestingField({
   const { label, value, readOnly } = fieldProps;
   const workspace = useWorkspace();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
-  // Only typing narrows the suggestions, so a chosen or carried-over value can
+  // Only typing filters the suggestions, so a chosen or carried-over value can
   // be replaced with one tap.
   const [typedText, setTypedText] = useState('');
   // Deferred, so that ranking a large group does not delay the camera.

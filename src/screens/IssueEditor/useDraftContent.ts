@@ -10,6 +10,7 @@ import type { DraftTarget } from 'src/types/draft';
 /** Follows both the user's changes and those from other devices. */
 export function useDraftContent(target: DraftTarget): DraftContent {
   const workspace = useWorkspace();
+  // Subscribes to the records, which getDraftContent reads directly.
   useStore(workspace.records);
   return getDraftContent(workspace, target, useDraft(target.issueId));
 }

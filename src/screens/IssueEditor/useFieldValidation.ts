@@ -19,7 +19,7 @@ export interface FieldValidation {
   };
 }
 
-/** Errors appear with the first refused save, and then follow the typing. */
+/** Errors appear once `validateFields` fails, and then update with `fields`. */
 export function useFieldValidation(fields: IssueFields): FieldValidation {
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const inputRefs = {

@@ -26,7 +26,7 @@ interface FinishedCapture extends CaptureResult {
   isAutomatic: boolean;
 }
 
-/** Opens the pickers, and leads from the camera to markup. */
+/** Opens the pickers, and navigates to markup after a camera capture. */
 export function usePhotoCapture(
   target: DraftTarget,
   { startWithCamera, isSaving, onStartCancelled }: PhotoCaptureOptions,
@@ -72,7 +72,11 @@ export function usePhotoCapture(
       }
     }
   });
-  useEffect(() => lastCapture && handleCapture(lastCapture), [lastCapture]);
+  useEffect(() => {
+    if (lastCapture) {
+      handleCapture(lastCapture);
+    }
+  }, [lastCapture]);
 
   // A permission changes in a picker's prompt or in the system settings.
   useEffect(() => {

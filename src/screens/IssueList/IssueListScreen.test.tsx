@@ -99,7 +99,7 @@ it('assigns the selected issues', async () => {
   ).toHaveLength(2);
 });
 
-it('dates the selected issues', async () => {
+it('sets the due date of the selected issues', async () => {
   await selectRows(/^#1/, /^#3/);
 
   await pressButton('Due date');
@@ -119,7 +119,7 @@ it('deletes the selected issues after confirmation', async () => {
   expect(listRowNumbers()).toEqual([2, 4, 5, 6]);
 });
 
-it('leaves a selected issue alone while the filter hides it', async () => {
+it('excludes a selected issue from a bulk action while the filter hides it', async () => {
   await selectRows(/^#1/, /^#3/);
   await selectOption(/^Overdue/);
 

@@ -10,6 +10,7 @@ import { useRecords, useWorkspace } from 'src/hooks/useWorkspace';
 import { IssueEditorPane } from 'src/screens/IssueEditor/IssueEditorPane';
 import { getIssue, getProject } from 'src/store/queries';
 import { createStylesHook } from 'src/theme/theme';
+import { SIZES } from 'src/theme/tokens';
 import type { ScreenProps } from 'src/types/navigation';
 import { IssueListColumn } from './IssueListColumn';
 import { useIssueList } from './useIssueList';
@@ -93,7 +94,7 @@ const useStyles = createStylesHook(colors => ({
   columns: { flex: 1, flexDirection: 'row' },
   mainColumn: { flex: 1 },
   sideColumn: {
-    width: 392,
+    width: SIZES.sidePaneWidth,
     borderRightWidth: 1,
     borderRightColor: colors.divider,
   },

@@ -11,6 +11,7 @@ import { FILTER_LABELS, STATUS_LABELS } from 'src/domain/labels';
 import { joinDetails } from 'src/domain/text';
 import { useToday } from 'src/hooks/useAppState';
 import { useIsNarrowLayout } from 'src/hooks/useLayout';
+import { useTransferCounts } from 'src/hooks/useTransferCounts';
 import { useCanEditGroup, useRecords } from 'src/hooks/useWorkspace';
 import { getAssignee, listPhotos } from 'src/store/queries';
 import { createStylesHook } from 'src/theme/theme';
@@ -18,12 +19,9 @@ import { RADII, SPACING } from 'src/theme/tokens';
 import type { Issue } from 'src/types/records';
 import { getDueBadge } from './dueBadge';
 import { SwipeAction } from './SwipeAction';
-import {
-  UPLOAD_FAILURE_LABEL,
-  UploadFailureBadge,
-  useHasUploadFailure,
-} from './UploadFailureBadge';
 import { useToggleCompletion } from './useToggleCompletion';
+
+const UPLOAD_FAILURE_LABEL = 'Upload failed';
 
 interface IssueRowProps {
   issue: Issue;
@@ -50,7 +48,10 @@ function IssueRowContent({
     photo: listPhotos(workspace, issue.id).at(0),
     assigneeName: getAssignee(workspace, issue.assigneeId)?.name,
   }));
-  const hasUploadFailure = useHasUploadFailure(issue.id);
+  const hasUploadFailure = useTransferCounts(
+    issue.id,
+    counts => counts.failedUpload > 0,
+  );
   const dueBadge = getDueBadge(issue, useToday());
   const details = joinDetails([
     issue.location,
@@ -108,7 +109,13 @@ function IssueRowContent({
           <View style={styles.badges}>
             <StatusBadge status={issue.status} />
             {dueBadge && <Badge {...dueBadge} />}
-            <UploadFailureBadge issueId={issue.id} />
+            {hasUploadFailure && (
+              <Badge
+                label={UPLOAD_FAILURE_LABEL}
+                icon="cloud-arrow-up"
+                tone="error"
+              />
+            )}
           </View>
         </View>
         {isSelecting && (

@@ -50,7 +50,7 @@ export function SelectionBar({
     );
   }
 
-  function completeIssues(): void {
+  function toggleIssuesCompletion(): void {
     if (toggleCompletion(issues)) {
       onDone();
     }
@@ -81,8 +81,8 @@ export function SelectionBar({
       {renderAction('Assign', 'helmet-safety', () => setOverlay('assignee'))}
       {renderAction('Due date', 'calendar', () => setOverlay('dueDate'))}
       {areAllComplete(issues)
-        ? renderAction('Reopen', 'rotate-left', completeIssues)
-        : renderAction('Complete', 'circle-check', completeIssues)}
+        ? renderAction('Reopen', 'rotate-left', toggleIssuesCompletion)
+        : renderAction('Complete', 'circle-check', toggleIssuesCompletion)}
       {renderAction('Delete', 'trash-can', () => setOverlay('delete'), 'error')}
       {overlay === 'assignee' && (
         <AssigneePickerSheet

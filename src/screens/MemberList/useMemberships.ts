@@ -6,13 +6,13 @@ import type { Group } from 'src/types/records';
 import type { Membership } from 'src/types/sharing';
 
 interface MembershipList {
-  /** In e-mail order, without the revoked. Undefined until first loaded. */
+  /** Sorted by `inviteEmail`, excluding revoked ones. Undefined until loaded. */
   memberships: Membership[] | undefined;
   hasFailed: boolean;
   reload(): void;
 }
 
-/** Follows the server while online, and keeps the last list while offline. */
+/** Subscribes while online, and keeps the last list while offline. */
 export function useMemberships({ id, ownerId }: Group): MembershipList {
   const { sharing } = useServices();
   const isOnline = useIsOnline();

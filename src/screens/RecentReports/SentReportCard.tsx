@@ -36,7 +36,7 @@ export function SentReportCard({
   const closeOverlay = (): void => setOverlay(undefined);
 
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} isStretched style={styles.card}>
       <Touchable
         aria-label={`${scopeLabel}, ${title}, ${time}`}
         onPress={() => navigate('SentReport', { reportId: id })}
@@ -95,7 +95,7 @@ export function SentReportCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', alignItems: 'center' },
   body: {
     flex: 1,
     alignSelf: 'stretch',

@@ -20,7 +20,11 @@ export function PreviewNotices({
   onRebuild,
 }: PreviewNoticesProps): ReactElement | null {
   const updateSettings = useUpdateSettings();
-  if (missingPhotoCount + omittedIssueCount === 0 && parts.length === 1) {
+  if (
+    missingPhotoCount === 0 &&
+    omittedIssueCount === 0 &&
+    parts.length === 1
+  ) {
     return null;
   }
   const omittedIssues = formatCount(omittedIssueCount, 'completed issue');

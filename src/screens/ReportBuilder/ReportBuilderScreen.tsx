@@ -13,7 +13,7 @@ import { useReportBuild } from 'src/hooks/useReportBuild';
 import { useReportSender, type SendAction } from 'src/hooks/useReportSender';
 import { useSentReports } from 'src/hooks/useSentReports';
 import { createStylesHook } from 'src/theme/theme';
-import { GUTTER, SPACING } from 'src/theme/tokens';
+import { GUTTER, SIZES, SPACING } from 'src/theme/tokens';
 import type { ScreenProps } from 'src/types/navigation';
 import { ExportCsvButton } from './ExportCsvButton';
 import { OptionsPane } from './OptionsPane';
@@ -130,7 +130,7 @@ const useStyles = createStylesHook(colors => ({
   panes: { flex: 1, flexDirection: 'row' },
   mainPane: { flex: 1 },
   sidePane: {
-    width: 392,
+    width: SIZES.sidePaneWidth,
     borderRightWidth: 1,
     borderRightColor: colors.divider,
   },

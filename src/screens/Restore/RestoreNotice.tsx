@@ -45,7 +45,10 @@ export function RestoreNotice({
     );
   }
   // A revoked account has a banner of its own.
-  if ([LOCAL_WORKSPACE_ID, revokedAccount?.userId].includes(summary.id)) {
+  if (
+    summary.id === LOCAL_WORKSPACE_ID ||
+    summary.id === revokedAccount?.userId
+  ) {
     return null;
   }
   const owner =

@@ -8,7 +8,7 @@ export interface RestoreNote {
   isLoss?: boolean;
 }
 
-/** Everything in which a restore fell short of the old device. */
+/** Lists the data that the restore lost, reduced or left for sync to download. */
 export function listRestoreNotes({
   photoCounts: { uploaded, reduced, missing },
   omittedGroupCount,

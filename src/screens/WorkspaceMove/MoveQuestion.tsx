@@ -14,7 +14,7 @@ import { SPACING } from 'src/theme/tokens';
 export function MoveQuestion(): ReactElement {
   const { account, stores } = useServices();
   const email = useSession().account?.email;
-  const local = stores.workspaces.openWorkspace(LOCAL_WORKSPACE_ID);
+  const localWorkspace = stores.workspaces.openWorkspace(LOCAL_WORKSPACE_ID);
   return (
     <View style={styles.question}>
       <View style={styles.introduction}>
@@ -34,8 +34,8 @@ export function MoveQuestion(): ReactElement {
             leading={<IconTile icon="building" />}
             title={name}
             subtitle={joinDetails([
-              formatCount(listProjects(local, id).length, 'project'),
-              formatCount(listGroupIssues(local, id).length, 'issue'),
+              formatCount(listProjects(localWorkspace, id).length, 'project'),
+              formatCount(listGroupIssues(localWorkspace, id).length, 'issue'),
             ])}
           />
         ))}
