@@ -30,7 +30,6 @@ export function ProjectGrid({
   const menuProject = projects.find(({ id }) => id === menuProjectId);
   return (
     <>
-      {' '}
       <FlashList
         key={columnCount}
         data={projects}
