@@ -42,12 +42,19 @@ export function MemberList({ group }: { group: Group }): ReactElement {
   return (
     <>
       <ScrollContent hasFloatingButton={hasMembers}>
-        {(!isOnline || hasFailed) && (
+        {!isOnline && (
           <Banner
             tone="warning"
             icon="link-slash"
             title="You are offline"
             message="This list may be out of date. Connect to invite or change members."
+          />
+        )}
+        {isOnline && hasFailed && (
+          <Banner
+            tone="warning"
+            message="This list could not be updated, so it may be out of date."
+            action={{ label: 'Try again', onPress: reload }}
           />
         )}
         {!isPremium && (

@@ -165,3 +165,20 @@ it('loads the members on a retry after a failure', async () => {
 
   expect(await screen.findByText('Only you so far')).toBeOnTheScreen();
 });
+
+it('updates a loaded list on a retry after its subscription failed', async () => {
+  const subscribeToMemberships = jest
+    .fn()
+    .mockImplementationOnce((_group, observer) => {
+      observer.onChange([]);
+      observer.onError();
+    })
+    .mockImplementation((_group, observer) =>
+      observer.onChange([createMembership({})]),
+    );
+  await openMemberList({ gateway: { subscribeToMemberships } });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('member@example.com')).toBeOnTheScreen();
+});
