@@ -5,6 +5,7 @@ import { Card } from 'src/components/Card';
 import { Overlay } from 'src/components/Overlay';
 import { Spinner } from 'src/components/Spinner';
 import { Typography } from 'src/components/Typography';
+import { useAnnouncement } from 'src/hooks/useAnnouncement';
 import type { DeletionStep } from 'src/services/account/accountDeletion';
 import { RADII, SPACING } from 'src/theme/tokens';
 
@@ -21,6 +22,7 @@ export function DeletionProgressDialog({
 }: {
   step: DeletionStep;
 }): ReactElement {
+  useAnnouncement(STEP_LABELS[step]);
   return (
     <Overlay position="center" onClose={noop}>
       <Card style={styles.dialog}>
