@@ -12,9 +12,10 @@ export function renderElement({
   style = {},
   innerHtml,
 }: HtmlElement): string {
-  const css = Object.entries(style)
-    .map(([property, value]) => `${property}:${value}`)
-    .join(';');
+  let css = '';
+  for (const property in style) {
+    css += `${property}:${style[property]};`;
+  }
   const classAttribute = className ? ` class="${className}"` : '';
   const styleAttribute = css ? ` style="${css}"` : '';
   return `<${tag}${classAttribute}${styleAttribute}>${innerHtml}</${tag}>`;
